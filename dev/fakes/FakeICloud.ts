@@ -5,6 +5,7 @@ import {
   type CloudRecord,
   type RecordUpload,
   type SaveResult,
+  type TaggedRecord,
 } from "../../src/platform/sync";
 
 interface ServerRecord extends CloudRecord {
@@ -57,9 +58,13 @@ export class FakeICloud {
     return Array.from(records, ({ key, payload }) => ({ key, payload }));
   }
 
-  fetchRecord(accountId: string, key: string): CloudRecord | null {
-    const record = this.getZone(accountId).records.get(key);
-    return record ? { key, payload: record.payload } : null;
+  fetchRecords(accountId: string, keys: string[]): TaggedRecord[] {
+    const zone = this.getZone(accountId);
+    if (keys.length > this.recordsPerRequest) throw new SyncError({ code: "limitExceeded" });
+    return keys.flatMap((key) => {
+      const record = zone.records.get(key);
+      return record ? [{ key, payload: record.payload, changeTag: String(record.sequence) }] : [];
+    });
   }
 
   fetchChanges(accountId: string, changeToken: string | null): ChangePage {
@@ -101,8 +106,7 @@ export class FakeICloud {
     }
     const existing = zone.records.get(key);
     if (existing && upload.changeTag !== String(existing.sequence)) {
-      const changeTag = String(existing.sequence);
-      return { key, status: "conflict", serverPayload: existing.payload, changeTag };
+      return { key, status: "conflict" };
     }
     const zoneByteCount = zone.byteCount + byteCount - countBytes(existing);
     if (zoneByteCount > this.quotaBytes) {

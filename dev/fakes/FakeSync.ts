@@ -2,12 +2,12 @@ import type { Network } from "../../src/platform/network";
 import {
   SyncError,
   type ChangePage,
-  type CloudRecord,
   type RecordUpload,
   type SaveResult,
   type Sync,
   type SyncAccount,
   type SyncFailure,
+  type TaggedRecord,
 } from "../../src/platform/sync";
 import { FakeICloud } from "./FakeICloud";
 
@@ -62,8 +62,10 @@ export class FakeSync implements Sync {
     return this.sendRequest("deleteZone", (accountId) => this.cloud.deleteZone(accountId));
   }
 
-  fetchRecord(key: string): Promise<CloudRecord | null> {
-    return this.sendRequest("fetchRecord", (accountId) => this.cloud.fetchRecord(accountId, key));
+  fetchRecords(keys: string[]): Promise<TaggedRecord[]> {
+    return this.sendRequest("fetchRecords", (accountId) =>
+      this.cloud.fetchRecords(accountId, keys),
+    );
   }
 
   fetchChanges(changeToken: string | null): Promise<ChangePage> {

@@ -7,8 +7,13 @@ export interface CloudRecord {
   payload: string;
 }
 
+export interface TaggedRecord extends CloudRecord {
+  /** Identifies this version of the record on the server. */
+  changeTag: string;
+}
+
 export interface RecordUpload extends CloudRecord {
-  /** The server version to replace, from a conflict. `null` creates the record. */
+  /** The server version to replace, or `null` to create the record. Any other is a conflict. */
   changeTag: string | null;
 }
 
@@ -29,8 +34,7 @@ export interface SyncFailure {
 }
 
 export type SaveResult =
-  | { key: string; status: "saved" }
-  | { key: string; status: "conflict"; serverPayload: string; changeTag: string }
+  | { key: string; status: "saved" | "conflict" }
   | { key: string; status: "failed"; failure: SyncFailure };
 
 export interface ChangePage {
@@ -65,7 +69,8 @@ export interface Sync {
   createZone(): Promise<void>;
   /** Deletes the zone with all its records. */
   deleteZone(): Promise<void>;
-  fetchRecord(key: string): Promise<CloudRecord | null>;
+  /** Omits the keys that have no record. */
+  fetchRecords(keys: string[]): Promise<TaggedRecord[]>;
   /** Returns the records saved since `changeToken`, in no guaranteed order; `null` starts over. */
   fetchChanges(changeToken: string | null): Promise<ChangePage>;
   /** Not atomic: each upload has its own result. */
