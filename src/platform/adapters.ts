@@ -1,18 +1,31 @@
 import type { AxiosInstance } from "axios";
+import type { ComponentType } from "react";
 
 import type { AppLifecycle } from "./appLifecycle";
+import type { Clipboard } from "./clipboard";
 import type { Clock } from "./clock";
+import type { DateTimePickerProps } from "./dateTimePicker";
+import type { Files } from "./files";
+import type { Haptics } from "./haptics";
 import type { KeyValueStorage } from "./keyValueStorage";
+import type { Links } from "./links";
 import type { Network } from "./network";
+import type { Printer } from "./printer";
 
 /** Every device capability that the app uses. An entry point hands in one implementation of each. */
 export interface Adapters {
   appLifecycle: AppLifecycle;
+  clipboard: Clipboard;
   clock: Clock;
   /** Returns a random version 4 UUID. */
   createId: () => string;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  files: Files;
+  haptics: Haptics;
   /** An instance whose `baseURL` is the API's address. */
   httpClient: AxiosInstance;
+  links: Links;
   network: Network;
+  printer: Printer;
   storage: KeyValueStorage;
 }

@@ -1,0 +1,43 @@
+import { v4 as createUuid } from "uuid";
+
+import type { Adapters } from "../src/platform/adapters";
+import { type ApiOutage, createFakeHttpClient } from "./fakes/createFakeHttpClient";
+import { FakeAppLifecycle } from "./fakes/FakeAppLifecycle";
+import { FakeClipboard } from "./fakes/FakeClipboard";
+import { FakeClock } from "./fakes/FakeClock";
+import { FakeDateTimePicker } from "./fakes/FakeDateTimePicker";
+import { FakeFiles } from "./fakes/FakeFiles";
+import { FakeHaptics } from "./fakes/FakeHaptics";
+import { FakeLinks } from "./fakes/FakeLinks";
+import { FakeNetwork } from "./fakes/FakeNetwork";
+import { FakePrinter } from "./fakes/FakePrinter";
+import { InMemoryKeyValueStorage } from "./fakes/InMemoryKeyValueStorage";
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+
+/**
+ * Creates a fake of every adapter. Node tests load this module, so it must not import React Native
+ * or Expo. createDevAdapters replaces some of the fakes in the browser and on a phone.
+ */
+export function createFakeAdapters(apiUrl: string) {
+  const apiOutage: ApiOutage = { isActive: false };
+  const clock = new FakeClock();
+  const network = new FakeNetwork();
+
+  const adapters = {
+    appLifecycle: new FakeAppLifecycle(),
+    clipboard: new FakeClipboard(),
+    clock,
+    createId: (): string => createUuid(),
+    DateTimePicker: FakeDateTimePicker,
+    files: new FakeFiles(),
+    haptics: new FakeHaptics(),
+    httpClient: createFakeHttpClient(apiUrl, network, apiOutage),
+    links: new FakeLinks(),
+    network,
+    printer: new FakePrinter(),
+    storage: new InMemoryKeyValueStorage(),
+  } satisfies Adapters;
+
+  return { ...adapters, apiOutage };
+}

@@ -1,0 +1,32 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import type { Adapters } from "../adapters";
+import { createHttpClient } from "../httpClient";
+import { iosAppLifecycle } from "./iosAppLifecycle";
+import { iosClipboard } from "./iosClipboard";
+import { iosClock } from "./iosClock";
+import { IosDateTimePicker } from "./IosDateTimePicker";
+import { iosFiles } from "./iosFiles";
+import { iosHaptics } from "./iosHaptics";
+import { iosLinks } from "./iosLinks";
+import { iosNetwork } from "./iosNetwork";
+import { iosPrinter } from "./iosPrinter";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when this bundle was built");
+
+export const iosAdapters: Adapters = {
+  appLifecycle: iosAppLifecycle,
+  clipboard: iosClipboard,
+  clock: iosClock,
+  createId: randomUUID,
+  DateTimePicker: IosDateTimePicker,
+  files: iosFiles,
+  haptics: iosHaptics,
+  httpClient: createHttpClient(apiUrl),
+  links: iosLinks,
+  network: iosNetwork,
+  printer: iosPrinter,
+  storage: AsyncStorage,
+};
