@@ -49,9 +49,9 @@ export class SubscriptionService {
     allowances: getAllowances(FREE_ENTITLEMENT, 0),
     isPurchasePending: false,
   }));
-  /** Counts the store's answers, so that a read that was overtaken by one is discarded. */
-  private answerCount = 0;
-  private latestRefreshId = 0;
+  /** Requests are numbered in order, so that a late response cannot replace a newer one. */
+  private requestCount = 0;
+  private savedRequestNumber = 0;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -59,7 +59,7 @@ export class SubscriptionService {
   async load(): Promise<void> {
     try {
       const json = await this.dependencies.storage.getItem(ENTITLEMENT_STORAGE_KEY);
-      if (json === null || this.answerCount > 0) return;
+      if (json === null || this.savedRequestNumber > 0) return;
       this.setEntitlement(entitlementSchema.parse(JSON.parse(json)));
     } catch {
       // The stored value is only a cache: the store's next answer replaces it.
@@ -80,13 +80,14 @@ export class SubscriptionService {
 
   /** Asks the store once. A background task awaits this, since the subscription may have renewed. */
   async refresh(): Promise<void> {
-    const refreshId = ++this.latestRefreshId;
-    const answerCount = this.answerCount;
+    const requestNumber = ++this.requestCount;
     const result = await this.dependencies.billing.getEntitlement();
-    if (refreshId !== this.latestRefreshId && answerCount !== this.answerCount) return;
-
-    if (result.status === "unreachable") this.setEntitlement(this.store.getState().entitlement);
-    else await this.saveEntitlement(result.status === "ok" ? result.entitlement : FREE_ENTITLEMENT);
+    if (result.status === "unreachable") {
+      this.setEntitlement(this.store.getState().entitlement);
+      return;
+    }
+    const entitlement = result.status === "ok" ? result.entitlement : FREE_ENTITLEMENT;
+    await this.saveEntitlement(entitlement, requestNumber);
   }
 
   getAllowances(): Allowances {
@@ -119,13 +120,13 @@ export class SubscriptionService {
     result: Exclude<PurchaseResult, { status: "pending" }>,
   ): Promise<RestoreOutcome> {
     if (result.status !== "ok") return result.status;
-    this.latestRefreshId += 1;
-    await this.saveEntitlement(result.entitlement);
+    await this.saveEntitlement(result.entitlement, ++this.requestCount);
     return this.getAllowances().isSubscriber ? "subscribed" : "notFound";
   }
 
-  private async saveEntitlement(entitlement: Entitlement): Promise<void> {
-    this.answerCount += 1;
+  private async saveEntitlement(entitlement: Entitlement, requestNumber: number): Promise<void> {
+    if (requestNumber < this.savedRequestNumber) return;
+    this.savedRequestNumber = requestNumber;
     this.setEntitlement(entitlement);
     try {
       await this.dependencies.storage.setItem(ENTITLEMENT_STORAGE_KEY, JSON.stringify(entitlement));
