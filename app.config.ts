@@ -1,5 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
+const bundleIdentifier = process.env.IOS_BUNDLE_IDENTIFIER ?? "com.mileageledger.app";
+
 const appConfig: ExpoConfig = {
   name: "Mileage Ledger",
   slug: "mileage-ledger",
@@ -9,10 +11,14 @@ const appConfig: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   ios: {
-    bundleIdentifier: process.env.IOS_BUNDLE_IDENTIFIER ?? "com.mileageledger.app",
+    bundleIdentifier,
     deploymentTarget: "17.0",
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
+    entitlements: {
+      "com.apple.developer.icloud-container-identifiers": [`iCloud.${bundleIdentifier}`],
+      "com.apple.developer.icloud-services": ["CloudKit"],
+    },
     infoPlist: {
       RCTAsyncStorageExcludeFromBackup: false,
     },

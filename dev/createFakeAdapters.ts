@@ -11,6 +11,7 @@ import { FakeHaptics } from "./fakes/FakeHaptics";
 import { FakeLinks } from "./fakes/FakeLinks";
 import { FakeNetwork } from "./fakes/FakeNetwork";
 import { FakePrinter } from "./fakes/FakePrinter";
+import { FakeSync } from "./fakes/FakeSync";
 import { InMemoryKeyValueStorage } from "./fakes/InMemoryKeyValueStorage";
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -37,6 +38,7 @@ export function createFakeAdapters(apiUrl: string) {
     network,
     printer: new FakePrinter(),
     storage: new InMemoryKeyValueStorage(),
+    sync: new FakeSync(network),
   } satisfies Adapters;
 
   return { ...adapters, apiOutage };

@@ -11,6 +11,7 @@ import type { KeyValueStorage } from "./keyValueStorage";
 import type { Links } from "./links";
 import type { Network } from "./network";
 import type { Printer } from "./printer";
+import type { Sync } from "./sync";
 
 /** Every device capability that the app uses. An entry point hands in one implementation of each. */
 export interface Adapters {
@@ -28,4 +29,5 @@ export interface Adapters {
   network: Network;
   printer: Printer;
   storage: KeyValueStorage;
+  sync: Sync;
 }

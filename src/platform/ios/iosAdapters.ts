@@ -12,6 +12,7 @@ import { iosHaptics } from "./iosHaptics";
 import { iosLinks } from "./iosLinks";
 import { iosNetwork } from "./iosNetwork";
 import { iosPrinter } from "./iosPrinter";
+import { iosSync } from "./iosSync";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when this bundle was built");
@@ -29,4 +30,5 @@ export const iosAdapters: Adapters = {
   network: iosNetwork,
   printer: iosPrinter,
   storage: AsyncStorage,
+  sync: iosSync,
 };
