@@ -24,5 +24,8 @@ function loadPlatformAdapters() {
 }
 
 export function createDevAdapters() {
-  return { ...createFakeAdapters(getApiUrl()), ...loadPlatformAdapters() };
+  const adapters = { ...createFakeAdapters(getApiUrl()), ...loadPlatformAdapters() };
+  // The fake store dates its periods, so it needs the clock that the app reads.
+  adapters.billing.clock = adapters.clock;
+  return adapters;
 }

@@ -2,7 +2,9 @@ import { v4 as createUuid } from "uuid";
 
 import type { Adapters } from "../src/platform/adapters";
 import { type ApiOutage, createFakeHttpClient } from "./fakes/createFakeHttpClient";
+import { FakeAds } from "./fakes/FakeAds";
 import { FakeAppLifecycle } from "./fakes/FakeAppLifecycle";
+import { FakeBilling } from "./fakes/FakeBilling";
 import { FakeClipboard } from "./fakes/FakeClipboard";
 import { FakeClock } from "./fakes/FakeClock";
 import { FakeDateTimePicker } from "./fakes/FakeDateTimePicker";
@@ -26,7 +28,9 @@ export function createFakeAdapters(apiUrl: string) {
   const network = new FakeNetwork();
 
   const adapters = {
+    ads: new FakeAds(),
     appLifecycle: new FakeAppLifecycle(),
+    billing: new FakeBilling(clock),
     clipboard: new FakeClipboard(),
     clock,
     createId: (): string => createUuid(),

@@ -29,7 +29,7 @@ export class FakeBilling implements Billing {
   private readonly listeners = new Set<() => void>();
 
   constructor(
-    private readonly clock: Pick<Clock, "getTimestamp">,
+    public clock: Pick<Clock, "getTimestamp">,
     public state: FakeBillingState = "free",
   ) {}
 

@@ -1,7 +1,9 @@
 import type { AxiosInstance } from "axios";
 import type { ComponentType } from "react";
 
+import type { Ads } from "./ads";
 import type { AppLifecycle } from "./appLifecycle";
+import type { Billing } from "./billing";
 import type { Clipboard } from "./clipboard";
 import type { Clock } from "./clock";
 import type { DateTimePickerProps } from "./dateTimePicker";
@@ -15,7 +17,9 @@ import type { Sync } from "./sync";
 
 /** Every device capability that the app uses. An entry point hands in one implementation of each. */
 export interface Adapters {
+  ads: Ads;
   appLifecycle: AppLifecycle;
+  billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
   /** Returns a random version 4 UUID. */

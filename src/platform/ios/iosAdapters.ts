@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
+import { storeKitBillingModule } from "../../../modules/store-kit-billing";
 import type { Adapters } from "../adapters";
+import { subscriptionAds } from "../ads";
 import { createHttpClient } from "../httpClient";
 import { iosAppLifecycle } from "./iosAppLifecycle";
 import { iosClipboard } from "./iosClipboard";
@@ -13,12 +15,15 @@ import { iosLinks } from "./iosLinks";
 import { iosNetwork } from "./iosNetwork";
 import { iosPrinter } from "./iosPrinter";
 import { iosSync } from "./iosSync";
+import { StoreKitBilling } from "./StoreKitBilling";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when this bundle was built");
 
 export const iosAdapters: Adapters = {
+  ads: subscriptionAds,
   appLifecycle: iosAppLifecycle,
+  billing: new StoreKitBilling(storeKitBillingModule, iosClock),
   clipboard: iosClipboard,
   clock: iosClock,
   createId: randomUUID,
