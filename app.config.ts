@@ -2,6 +2,9 @@ import type { ExpoConfig } from "expo/config";
 
 const bundleIdentifier = process.env.IOS_BUNDLE_IDENTIFIER ?? "com.mileageledger.app";
 
+const LOCATION_PURPOSE =
+  "Mileage Ledger reminds you to add a stop when you arrive at a saved place, even while the app is closed. It does not track your drives, and your position stays on this iPhone.";
+
 const appConfig: ExpoConfig = {
   name: "Mileage Ledger",
   slug: "mileage-ledger",
@@ -29,7 +32,7 @@ const appConfig: ExpoConfig = {
       NSPrivacyAccessedAPITypes: [
         {
           NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
-          NSPrivacyAccessedAPITypeReasons: ["CA92.1"],
+          NSPrivacyAccessedAPITypeReasons: ["CA92.1", "1C8F.1"],
         },
         {
           NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryFileTimestamp",
@@ -46,7 +49,37 @@ const appConfig: ExpoConfig = {
       ],
     },
   },
-  plugins: ["expo-router"],
+  plugins: [
+    "expo-router",
+    "expo-background-task",
+    "expo-notifications",
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysPermission: LOCATION_PURPOSE,
+        // expo-location links Core Motion, and the App Store rejects that without a purpose string.
+        motionUsagePermission: "Mileage Ledger does not read your motion activity.",
+        isIosBackgroundLocationEnabled: true,
+      },
+    ],
+    [
+      "expo-widgets",
+      {
+        bundleIdentifier: `${bundleIdentifier}.widget`,
+        groupIdentifier: `group.${bundleIdentifier}`,
+        widgets: [
+          {
+            name: "TodayWidget",
+            displayName: "Today's miles",
+            description: "Business miles, total miles and stops so far today.",
+            ios: { supportedFamilies: ["systemSmall", "systemMedium"] },
+          },
+        ],
+      },
+    ],
+  ],
 };
 
 export default appConfig;

@@ -4,16 +4,20 @@ import type { Adapters } from "../src/platform/adapters";
 import { type ApiOutage, createFakeHttpClient } from "./fakes/createFakeHttpClient";
 import { FakeAds } from "./fakes/FakeAds";
 import { FakeAppLifecycle } from "./fakes/FakeAppLifecycle";
+import { FakeBackgroundTask } from "./fakes/FakeBackgroundTask";
 import { FakeBilling } from "./fakes/FakeBilling";
 import { FakeClipboard } from "./fakes/FakeClipboard";
 import { FakeClock } from "./fakes/FakeClock";
 import { FakeDateTimePicker } from "./fakes/FakeDateTimePicker";
 import { FakeFiles } from "./fakes/FakeFiles";
+import { FakeGeofencing } from "./fakes/FakeGeofencing";
 import { FakeHaptics } from "./fakes/FakeHaptics";
 import { FakeLinks } from "./fakes/FakeLinks";
 import { FakeNetwork } from "./fakes/FakeNetwork";
+import { FakeNotifications } from "./fakes/FakeNotifications";
 import { FakePrinter } from "./fakes/FakePrinter";
 import { FakeSync } from "./fakes/FakeSync";
+import { FakeWidget } from "./fakes/FakeWidget";
 import { InMemoryKeyValueStorage } from "./fakes/InMemoryKeyValueStorage";
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -30,19 +34,23 @@ export function createFakeAdapters(apiUrl: string) {
   const adapters = {
     ads: new FakeAds(),
     appLifecycle: new FakeAppLifecycle(),
+    backgroundTask: new FakeBackgroundTask(),
     billing: new FakeBilling(clock),
     clipboard: new FakeClipboard(),
     clock,
     createId: (): string => createUuid(),
     DateTimePicker: FakeDateTimePicker,
     files: new FakeFiles(),
+    geofencing: new FakeGeofencing(),
     haptics: new FakeHaptics(),
     httpClient: createFakeHttpClient(apiUrl, network, apiOutage),
     links: new FakeLinks(),
     network,
+    notifications: new FakeNotifications(clock),
     printer: new FakePrinter(),
     storage: new InMemoryKeyValueStorage(),
     sync: new FakeSync(network),
+    widget: new FakeWidget(clock),
   } satisfies Adapters;
 
   return { ...adapters, apiOutage };

@@ -6,15 +6,19 @@ import type { Adapters } from "../adapters";
 import { subscriptionAds } from "../ads";
 import { createHttpClient } from "../httpClient";
 import { iosAppLifecycle } from "./iosAppLifecycle";
+import { iosBackgroundTask } from "./iosBackgroundTask";
 import { iosClipboard } from "./iosClipboard";
 import { iosClock } from "./iosClock";
 import { IosDateTimePicker } from "./IosDateTimePicker";
 import { iosFiles } from "./iosFiles";
+import { iosGeofencing } from "./iosGeofencing";
 import { iosHaptics } from "./iosHaptics";
 import { iosLinks } from "./iosLinks";
 import { iosNetwork } from "./iosNetwork";
+import { createIosNotifications } from "./iosNotifications";
 import { iosPrinter } from "./iosPrinter";
 import { iosSync } from "./iosSync";
+import { createIosWidget } from "./iosWidget";
 import { StoreKitBilling } from "./StoreKitBilling";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -23,17 +27,21 @@ if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when this bundle w
 export const iosAdapters: Adapters = {
   ads: subscriptionAds,
   appLifecycle: iosAppLifecycle,
+  backgroundTask: iosBackgroundTask,
   billing: new StoreKitBilling(storeKitBillingModule, iosClock),
   clipboard: iosClipboard,
   clock: iosClock,
   createId: randomUUID,
   DateTimePicker: IosDateTimePicker,
   files: iosFiles,
+  geofencing: iosGeofencing,
   haptics: iosHaptics,
   httpClient: createHttpClient(apiUrl),
   links: iosLinks,
   network: iosNetwork,
+  notifications: createIosNotifications(),
   printer: iosPrinter,
   storage: AsyncStorage,
   sync: iosSync,
+  widget: createIosWidget(),
 };
