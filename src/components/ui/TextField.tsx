@@ -1,0 +1,123 @@
+import { cva } from "class-variance-authority";
+import type { LucideIcon } from "lucide-react-native";
+import { useContext, useState, type ReactNode } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+
+import { typeRamp } from "../../theme/metrics";
+import { useThemeColors } from "../../theme/useThemeColors";
+import { Icon } from "./Icon";
+import { mergeClassNames } from "./mergeClassNames";
+import { IsInsideSheetContext } from "./Sheet";
+import { SheetTextInput } from "./SheetTextInput";
+import { Text } from "./Text";
+
+const fieldVariants = cva(
+  "min-h-[50px] flex-row items-center gap-2.5 rounded-control border bg-card px-3.5",
+  {
+    variants: {
+      state: { idle: "border-line-strong", focused: "border-accent", invalid: "border-error" },
+    },
+  },
+);
+
+export interface TextFieldProps extends Omit<TextInputProps, "style"> {
+  /** Shown above the field, and its accessible name. */
+  label: string;
+  isLabelHidden?: boolean;
+  error?: string | null;
+  hint?: string;
+  /** Shows "19/120". Unlike `maxLength`, it never truncates pasted text. */
+  characterLimit?: number;
+  icon?: LucideIcon;
+  /** Text inside the field, before and after the value: "$", "mi". */
+  prefix?: string;
+  suffix?: string;
+  /** A control at the trailing edge, such as a plain `IconButton`. */
+  accessory?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  hint,
+  characterLimit,
+  icon,
+  prefix,
+  suffix,
+  accessory,
+  className,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const colors = useThemeColors();
+  const Input = useContext(IsInsideSheetContext) ? SheetTextInput : TextInput;
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = props.value?.length ?? 0;
+  const focusState = isFocused ? "focused" : "idle";
+  const message = error || hint;
+
+  return (
+    <View className={mergeClassNames("gap-1.5", className)}>
+      {!isLabelHidden && (
+        <Text variant="label" tone="secondary">
+          {label}
+        </Text>
+      )}
+      <View className={fieldVariants({ state: error ? "invalid" : focusState })}>
+        {icon && <Icon icon={icon} tone="secondary" size={18} />}
+        {!!prefix && <Text tone="secondary">{prefix}</Text>}
+        <Input
+          accessibilityLabel={label}
+          accessibilityHint={message}
+          placeholderTextColor={colors.tertiary}
+          selectionColor={colors.accent}
+          style={[styles.input, { color: colors.primary }]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {!!suffix && <Text tone="secondary">{suffix}</Text>}
+        {characterLimit !== undefined && (
+          <Text
+            variant="caption"
+            tone={characterCount > characterLimit ? "error" : "secondary"}
+            isTabular
+          >
+            {characterCount}/{characterLimit}
+          </Text>
+        )}
+        {accessory && <View className="-mr-3 flex-row items-center">{accessory}</View>}
+      </View>
+      {!!message && (
+        <Text
+          role={error ? "alert" : undefined}
+          variant="caption"
+          tone={error ? "error" : "secondary"}
+        >
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // No lineHeight: iOS draws a single-line input's text off centre when it is set.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingTop: 14,
+    paddingBottom: 14,
+    fontSize: typeRamp.headline.fontSize,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+});

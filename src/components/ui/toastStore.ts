@@ -1,0 +1,28 @@
+import { create } from "zustand";
+
+import type { Action } from "./action";
+
+export interface ToastOptions {
+  message: string;
+  /** Pressing it also hides the toast. */
+  action?: Action;
+  /** An `error` toast with an action stays until the user acts on it or dismisses it. */
+  tone?: "success" | "error" | "neutral";
+}
+
+interface ToastState {
+  toast: ToastOptions | null;
+  /** The height of the focused screen's footer, which the toast stays above. */
+  footerHeight: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, footerHeight: 0 }));
+
+/** Shows a toast in place of the current one. Callable outside React. */
+export function showToast(toast: ToastOptions): void {
+  useToastStore.setState({ toast });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
