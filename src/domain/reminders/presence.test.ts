@@ -1,6 +1,5 @@
+import { MINUTE_MS } from "../dates";
 import { updatePresence } from "./presence";
-
-const MINUTE_MS = 60_000;
 
 /** Applies `[minute, isInside]` events in order and returns the minutes that raised a reminder. */
 function getReminderMinutes(events) {

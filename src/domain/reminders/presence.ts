@@ -1,6 +1,8 @@
 import { z } from "zod";
 
-export const MIN_REMINDER_INTERVAL_MS = 30 * 60_000;
+import { MINUTE_MS } from "../dates";
+
+export const MIN_REMINDER_INTERVAL_MS = 30 * MINUTE_MS;
 
 /** What the device knows about its position relative to one place. */
 export const presenceSchema = z.object({
