@@ -16,6 +16,7 @@ import { radii, SCREEN_MARGIN } from "../../theme/metrics";
 import { useThemeColors } from "../../theme/useThemeColors";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { registerOpenSheet } from "./toastStore";
 
 export const IsInsideSheetContext = createContext(false);
 
@@ -43,6 +44,7 @@ function SheetPortal(props: Omit<SheetProps, "isOpen">) {
   const isFocused = useIsFocused();
   // The screen's keyboard would cover the sheet. This runs before the portal mounts its fields.
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => (isFocused ? registerOpenSheet() : undefined), [isFocused]);
   return (
     <Portal>
       <Animated.View

@@ -1,15 +1,11 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { startTransition, useState, type ComponentProps } from "react";
+import { useBottomSheetInternal } from "@gorhom/bottom-sheet";
+import { startTransition, useState } from "react";
+import { TextInput, type FocusEvent, type TextInputProps } from "react-native";
 
-/**
- * A sheet's content is in a portal, which delivers a new `value` one render after the keystroke.
- * `pendingText` covers that render; without it iOS restores the old text and moves the caret.
- */
-export function SheetTextInput({
-  value,
-  onChangeText,
-  ...props
-}: ComponentProps<typeof BottomSheetTextInput>) {
+export function SheetTextInput({ value, onChangeText, onFocus, ...props }: TextInputProps) {
+  const { animatedKeyboardState } = useBottomSheetInternal();
+  // The sheet's portal delivers a new `value` one render after the keystroke. `pendingText` covers
+  // that render; without it iOS restores the old text and moves the caret.
   const [pendingText, setPendingText] = useState<string | null>(null);
 
   function handleChangeText(text: string) {
@@ -18,7 +14,19 @@ export function SheetTextInput({
     startTransition(() => setPendingText(null));
   }
 
+  /** The sheet rises with the keyboard only once it has a `target`. */
+  function handleFocus(event: FocusEvent) {
+    const { target } = event.nativeEvent;
+    animatedKeyboardState.set((state) => ({ ...state, target }));
+    onFocus?.(event);
+  }
+
   return (
-    <BottomSheetTextInput value={pendingText ?? value} onChangeText={handleChangeText} {...props} />
+    <TextInput
+      value={pendingText ?? value}
+      onChangeText={handleChangeText}
+      onFocus={handleFocus}
+      {...props}
+    />
   );
 }

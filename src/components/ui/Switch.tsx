@@ -1,7 +1,8 @@
-import { Switch as NativeSwitch } from "react-native";
+import { Pressable, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { useThemeColors } from "../../theme/useThemeColors";
 import { ListRow, type ListRowProps } from "./ListRow";
+import { mergeClassNames } from "./mergeClassNames";
 
 interface SwitchProps {
   /** The accessible name. */
@@ -11,17 +12,37 @@ interface SwitchProps {
   isDisabled?: boolean;
 }
 
-export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps) {
-  const colors = useThemeColors();
+const THUMB_TRAVEL = 20;
+
+/** The system switch's dimensions, in a 44-point touch target. */
+export function Switch({ label, isOn, onChange, isDisabled = false }: SwitchProps) {
+  const thumbStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }] }),
+    [isOn],
+  );
   return (
-    <NativeSwitch
+    <Pressable
+      role="switch"
       aria-label={label}
-      value={isOn}
-      onValueChange={onChange}
+      aria-checked={isOn}
       disabled={isDisabled}
-      trackColor={{ true: colors.accent, false: colors["line-strong"] }}
-      thumbColor={colors.thumb}
-    />
+      onPress={() => onChange(!isOn)}
+      className={mergeClassNames(
+        "min-h-11 justify-center active:opacity-70",
+        isDisabled && "opacity-40",
+      )}
+    >
+      <View
+        className={mergeClassNames(
+          "w-[51px] items-start rounded-full p-0.5",
+          isOn ? "bg-accent" : "bg-line-strong",
+        )}
+      >
+        <Animated.View style={thumbStyle}>
+          <View className="h-[27px] w-[27px] rounded-full bg-thumb" />
+        </Animated.View>
+      </View>
+    </Pressable>
   );
 }
 
@@ -32,7 +53,9 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...props }: SwitchRowPro
     <ListRow
       {...props}
       accessory={
-        <Switch label={props.title} isOn={isOn} onChange={onChange} isDisabled={isDisabled} />
+        <View className="-my-2">
+          <Switch label={props.title} isOn={isOn} onChange={onChange} isDisabled={isDisabled} />
+        </View>
       }
     />
   );

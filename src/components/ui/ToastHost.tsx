@@ -18,17 +18,25 @@ const ACTION_TIMEOUT_MS = 10_000;
 
 /** Mounted once, by the root layout. */
 export function ToastHost() {
-  const { toast, footerHeight } = useToastStore();
+  const { toast, footerHeight, openSheetCount } = useToastStore();
   const insets = useSafeAreaInsets();
   useEffect(() => hideToast, []);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        StyleSheet.absoluteFill,
+        styles.overlay,
+        { justifyContent: openSheetCount > 0 ? "flex-start" : "flex-end" },
+      ]}
+    >
       {toast && (
         <Animated.View
           entering={FadeInDown.duration(180)}
           style={{
             marginHorizontal: SCREEN_MARGIN,
+            marginTop: insets.top + 8,
             marginBottom: Math.max(footerHeight, insets.bottom) + 8,
           }}
         >
@@ -51,7 +59,7 @@ function Toast({ toast }: { toast: ToastOptions }) {
   }, [toast, isPersistent]);
 
   return (
-    <View className="min-h-[52px] flex-row items-center gap-2 rounded-card border border-line-strong bg-selected py-1 pl-3.5 pr-1">
+    <View className="min-h-[52px] flex-row items-center gap-2 rounded-card border border-line-strong bg-raised py-1 pl-3.5 pr-1">
       {tone === "success" && <Icon icon={CircleCheck} tone="accent" size={18} />}
       {tone === "error" && <Icon icon={CircleAlert} tone="error" size={18} />}
       <Text role="status" variant="label" className="flex-1 py-2 pr-2">
@@ -76,5 +84,5 @@ function Toast({ toast }: { toast: ToastOptions }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: "flex-end", pointerEvents: "box-none" },
+  overlay: { pointerEvents: "box-none" },
 });

@@ -14,9 +14,15 @@ interface ToastState {
   toast: ToastOptions | null;
   /** The height of the focused screen's footer, which the toast stays above. */
   footerHeight: number;
+  /** While a sheet is open, the toast moves to the top so that it covers none of its buttons. */
+  openSheetCount: number;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, footerHeight: 0 }));
+export const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  footerHeight: 0,
+  openSheetCount: 0,
+}));
 
 /** Shows a toast in place of the current one. Callable outside React. */
 export function showToast(toast: ToastOptions): void {
@@ -25,4 +31,10 @@ export function showToast(toast: ToastOptions): void {
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet(): () => void {
+  useToastStore.setState((state) => ({ openSheetCount: state.openSheetCount + 1 }));
+  return () => useToastStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
 }
