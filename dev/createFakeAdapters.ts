@@ -1,8 +1,9 @@
 import { v4 as createUuid } from "uuid";
 
 import type { Adapters } from "../src/platform/adapters";
-import { type ApiOutage, createFakeHttpClient } from "./fakes/createFakeHttpClient";
+import { createFakeHttpClient } from "./fakes/createFakeHttpClient";
 import { FakeAds } from "./fakes/FakeAds";
+import { FakeApiOutage } from "./fakes/FakeApiOutage";
 import { FakeAppLifecycle } from "./fakes/FakeAppLifecycle";
 import { FakeBackgroundTask } from "./fakes/FakeBackgroundTask";
 import { FakeBilling } from "./fakes/FakeBilling";
@@ -27,7 +28,7 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
  * or Expo. createDevAdapters replaces some of the fakes in the browser and on a phone.
  */
 export function createFakeAdapters(apiUrl: string) {
-  const apiOutage: ApiOutage = { isActive: false };
+  const apiOutage = new FakeApiOutage();
   const clock = new FakeClock();
   const network = new FakeNetwork();
 

@@ -5,17 +5,16 @@ import { iosAppLifecycle } from "../../src/platform/ios/iosAppLifecycle";
 import { iosClipboard } from "../../src/platform/ios/iosClipboard";
 import { iosClock } from "../../src/platform/ios/iosClock";
 import { FakeClock } from "../fakes/FakeClock";
+import { queryOptions } from "../launchOptions";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserFiles } from "./browserFiles";
 import { browserPrinter } from "./browserPrinter";
-
-const fixedTime = new URLSearchParams(window.location.search).get("now");
 
 /** The adapters that replace fakes in the browser preview. Some iOS adapters run there unchanged. */
 export const browserAdapters = {
   appLifecycle: iosAppLifecycle,
   clipboard: iosClipboard,
-  clock: fixedTime ? new FakeClock(fixedTime) : iosClock,
+  clock: queryOptions.fixedTime ? new FakeClock(queryOptions.fixedTime) : iosClock,
   DateTimePicker: BrowserDateTimePicker,
   files: browserFiles,
   printer: browserPrinter,

@@ -1,17 +1,14 @@
 import { AxiosError, type AxiosInstance, HttpStatusCode } from "axios";
 
 import { createHttpClient } from "../../src/platform/httpClient";
+import type { FakeApiOutage } from "./FakeApiOutage";
 import type { FakeNetwork } from "./FakeNetwork";
-
-export interface ApiOutage {
-  isActive: boolean;
-}
 
 /** Creates the real client, whose requests fail while `network` is offline or `apiOutage` is active. */
 export function createFakeHttpClient(
   apiUrl: string,
   network: FakeNetwork,
-  apiOutage: ApiOutage,
+  apiOutage: FakeApiOutage,
 ): AxiosInstance {
   const httpClient = createHttpClient(apiUrl);
   httpClient.interceptors.request.use((config) => {

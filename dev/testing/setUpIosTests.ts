@@ -1,0 +1,5 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 10_000 });

@@ -1,0 +1,81 @@
+import type { Browser, Page } from "playwright-core";
+
+import type { ScenarioName } from "../../dev/scenarios/loadScenario";
+import { BUNDLE_TIMEOUT_MS } from "./startPreviewServer";
+
+/** Screen sizes and safe-area insets in points, by width: iPhone SE (zoomed), 14 and 15 Pro Max. */
+export const PHONES = {
+  320: { height: 568, insets: { top: 20, bottom: 0 } },
+  390: { height: 844, insets: { top: 47, bottom: 34 } },
+  430: { height: 932, insets: { top: 59, bottom: 34 } },
+};
+export type PhoneWidth = keyof typeof PHONES;
+
+const DEFAULT_TIME = "2026-12-15T16:30:00-06:00";
+const ACTION_TIMEOUT_MS = 15_000;
+
+export interface PreviewOptions {
+  scenario?: ScenarioName;
+  /** The route to open, such as "/days". */
+  path?: string;
+  /** The ISO time at which the app's clock stands still. */
+  now?: string;
+  width?: PhoneWidth;
+  theme?: "light" | "dark";
+}
+
+export interface Preview {
+  page: Page;
+  /** Console warnings, console errors and uncaught exceptions, oldest first. */
+  consoleProblems: string[];
+}
+
+/** Opens the app at `serverUrl` in a new phone-sized browser context, without the dev panel. */
+export async function openPreview(
+  browser: Browser,
+  serverUrl: string,
+  {
+    scenario = "first-launch",
+    path = "/",
+    now = DEFAULT_TIME,
+    width = 390,
+    theme = "light",
+  }: PreviewOptions = {},
+): Promise<Preview> {
+  const { height, insets } = PHONES[width];
+  const page = await browser.newPage({
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    colorScheme: theme,
+    reducedMotion: "reduce",
+    locale: "en-US",
+    timezoneId: "America/Chicago",
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+
+  const consoleProblems: string[] = [];
+  page.on("pageerror", (error) => consoleProblems.push(error.message));
+  page.on("console", (message) => {
+    // Chromium logs every failed request, including those that a state causes on purpose.
+    if (message.text().startsWith("Failed to load resource")) return;
+    if (["warning", "error"].includes(message.type())) consoleProblems.push(message.text());
+  });
+
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  // tsx wraps named functions in this helper, including those passed to page.evaluate.
+  await page.addInitScript("globalThis.__name = (target) => target");
+
+  const url = new URL(path, serverUrl);
+  url.searchParams.set("scenario", scenario);
+  url.searchParams.set("now", now);
+  url.searchParams.set("panel", "hidden");
+  await page.goto(url.href, { timeout: BUNDLE_TIMEOUT_MS });
+  await page
+    .waitForFunction("window.dev && document.getElementById('root').innerText")
+    .catch(() => {
+      throw new Error(`The app did not render at ${url.href}\n${consoleProblems.join("\n")}`);
+    });
+  return { page, consoleProblems };
+}
