@@ -1,11 +1,13 @@
 import "@expo/metro-runtime";
 
+// First, because expo-router reads the URL when it is imported.
+import { queryOptions } from "./launchOptions";
+
 import { registerRootComponent } from "expo";
 import { Suspense, use } from "react";
 
 import { createApp } from "../src/createApp";
 import { createDevAdapters } from "./createDevAdapters";
-import { queryOptions } from "./launchOptions";
 import { DevPanel } from "./panel/DevPanel";
 
 async function launchApp() {

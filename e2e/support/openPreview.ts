@@ -47,7 +47,6 @@ export async function openPreview(
     viewport: { width, height },
     deviceScaleFactor: 2,
     colorScheme: theme,
-    reducedMotion: "reduce",
     locale: "en-US",
     timezoneId: "America/Chicago",
     permissions: ["clipboard-read", "clipboard-write"],
