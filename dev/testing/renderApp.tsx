@@ -1,4 +1,4 @@
-import { cleanup } from "@testing-library/react-native";
+import { cleanupAsync } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
 import { AdaptersContext } from "../../src/platform/AdaptersContext";
@@ -12,7 +12,7 @@ export interface RenderAppOptions {
 
 /** Renders the whole app with fakes and the stand-in API, in place of any app rendered before. */
 export async function renderApp({ initialUrl = "/", ...options }: RenderAppOptions = {}) {
-  cleanup();
+  await cleanupAsync();
   const fakes = options.fakes ?? (await createTestFakes());
   const { controls: api } = await getTestApi();
 
