@@ -51,6 +51,7 @@ const appConfig: ExpoConfig = {
   },
   plugins: [
     "expo-router",
+    "./plugins/withMapTiles",
     "expo-background-task",
     "expo-notifications",
     [

@@ -1,3 +1,5 @@
+require("./scripts/buildMapPage").buildMapPage();
+
 const iosPreset = require("jest-expo/ios/jest-preset");
 
 const nodeProject = {

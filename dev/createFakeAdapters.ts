@@ -14,10 +14,12 @@ import { FakeFiles } from "./fakes/FakeFiles";
 import { FakeGeofencing } from "./fakes/FakeGeofencing";
 import { FakeHaptics } from "./fakes/FakeHaptics";
 import { FakeLinks } from "./fakes/FakeLinks";
+import { FakeMapTiles } from "./fakes/FakeMapTiles";
 import { FakeNetwork } from "./fakes/FakeNetwork";
 import { FakeNotifications } from "./fakes/FakeNotifications";
 import { FakePrinter } from "./fakes/FakePrinter";
 import { FakeSync } from "./fakes/FakeSync";
+import { FakeWebView } from "./fakes/FakeWebView";
 import { FakeWidget } from "./fakes/FakeWidget";
 import { InMemoryKeyValueStorage } from "./fakes/InMemoryKeyValueStorage";
 
@@ -46,10 +48,12 @@ export function createFakeAdapters(apiUrl: string) {
     haptics: new FakeHaptics(),
     httpClient: createFakeHttpClient(apiUrl, network, apiOutage),
     links: new FakeLinks(),
+    mapTiles: new FakeMapTiles(),
     network,
     notifications: new FakeNotifications(clock),
     printer: new FakePrinter(),
     storage: new InMemoryKeyValueStorage(),
+    WebView: FakeWebView,
     sync: new FakeSync(network),
     widget: new FakeWidget(clock),
   } satisfies Adapters;

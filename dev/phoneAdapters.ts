@@ -10,6 +10,8 @@ import { iosFiles } from "../src/platform/ios/iosFiles";
 import { iosHaptics } from "../src/platform/ios/iosHaptics";
 import { iosLinks } from "../src/platform/ios/iosLinks";
 import { iosPrinter } from "../src/platform/ios/iosPrinter";
+import { IosWebView } from "../src/platform/ios/IosWebView";
+import { assetMapTiles } from "./assetMapTiles";
 
 /** The real adapters that replace fakes in a development build. */
 export const phoneAdapters = {
@@ -21,6 +23,8 @@ export const phoneAdapters = {
   files: iosFiles,
   haptics: iosHaptics,
   links: iosLinks,
+  mapTiles: assetMapTiles,
   printer: iosPrinter,
   storage: AsyncStorage,
+  WebView: IosWebView,
 } satisfies Partial<Adapters>;

@@ -3,10 +3,13 @@ const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
+const { buildMapPage } = require("./buildMapPage");
+
 const repositoryRoot = path.resolve(__dirname, "..");
 
 /** Creates the Metro config of the Expo project in `projectRoot`: the repository root or dev/. */
 function createMetroConfig(projectRoot) {
+  buildMapPage();
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repositoryRoot];
   config.resolver.nodeModulesPaths = [path.join(repositoryRoot, "node_modules")];

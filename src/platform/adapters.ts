@@ -13,10 +13,12 @@ import type { Geofencing } from "./geofencing";
 import type { Haptics } from "./haptics";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { Links } from "./links";
+import type { MapTiles } from "./mapTiles";
 import type { Network } from "./network";
 import type { Notifications } from "./notifications";
 import type { Printer } from "./printer";
 import type { Sync } from "./sync";
+import type { WebViewProps } from "./webView";
 import type { Widget } from "./widget";
 
 /** Every device capability that the app uses. An entry point hands in one implementation of each. */
@@ -36,10 +38,12 @@ export interface Adapters {
   /** An instance whose `baseURL` is the API's address. */
   httpClient: AxiosInstance;
   links: Links;
+  mapTiles: MapTiles;
   network: Network;
   notifications: Notifications;
   printer: Printer;
   storage: KeyValueStorage;
+  WebView: ComponentType<WebViewProps>;
   sync: Sync;
   widget: Widget;
 }

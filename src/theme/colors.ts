@@ -56,6 +56,26 @@ export const themeColors: Record<ColorScheme, ThemeColors> = {
   dark: darkColors,
 };
 
+/** Features of the route map, which lie on the `card` colour. They are not Tailwind colours. */
+export const basemapColors = {
+  light: {
+    beyondBorder: "#E2E7EF",
+    water: "#D3E1F0",
+    park: "#E3F0E7",
+    minorRoad: "#DCDCE4",
+    majorRoad: "#CFCFD9",
+    highway: "#BDBDCA",
+  },
+  dark: {
+    beyondBorder: "#05070B",
+    water: "#132335",
+    park: "#101F19",
+    minorRoad: "#2A2A32",
+    majorRoad: "#383842",
+    highway: "#484854",
+  },
+} satisfies Record<ColorScheme, Record<string, string>>;
+
 /** Converts `#RRGGBB` to its red, green and blue channels, each from 0 to 255. */
 export function parseHexColor(hexColor: string): number[] {
   return [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));

@@ -14,10 +14,12 @@ import { iosFiles } from "./iosFiles";
 import { iosGeofencing } from "./iosGeofencing";
 import { iosHaptics } from "./iosHaptics";
 import { iosLinks } from "./iosLinks";
+import { iosMapTiles } from "./iosMapTiles";
 import { iosNetwork } from "./iosNetwork";
 import { createIosNotifications } from "./iosNotifications";
 import { iosPrinter } from "./iosPrinter";
 import { iosSync } from "./iosSync";
+import { IosWebView } from "./IosWebView";
 import { createIosWidget } from "./iosWidget";
 import { StoreKitBilling } from "./StoreKitBilling";
 
@@ -38,10 +40,12 @@ export const iosAdapters: Adapters = {
   haptics: iosHaptics,
   httpClient: createHttpClient(apiUrl),
   links: iosLinks,
+  mapTiles: iosMapTiles,
   network: iosNetwork,
   notifications: createIosNotifications(),
   printer: iosPrinter,
   storage: AsyncStorage,
+  WebView: IosWebView,
   sync: iosSync,
   widget: createIosWidget(),
 };
