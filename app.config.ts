@@ -13,6 +13,7 @@ const appConfig: ExpoConfig = {
   platforms: ["ios"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
   ios: {
     bundleIdentifier,
     deploymentTarget: "17.0",
@@ -51,6 +52,15 @@ const appConfig: ExpoConfig = {
   },
   plugins: [
     "expo-router",
+    [
+      "expo-splash-screen",
+      {
+        imageWidth: 160,
+        image: "./assets/splash-light.png",
+        backgroundColor: "#FFFFFF",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#000000" },
+      },
+    ],
     "./plugins/withMapTiles",
     "expo-background-task",
     "expo-notifications",

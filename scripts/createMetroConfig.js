@@ -13,6 +13,10 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repositoryRoot];
   config.resolver.nodeModulesPaths = [path.join(repositoryRoot, "node_modules")];
+  // A production bundle inlines the address, and Metro's cache key does not cover the environment.
+  if (process.env.NODE_ENV === "production") {
+    config.cacheVersion += `:${process.env.EXPO_PUBLIC_API_URL}`;
+  }
 
   return withNativeWind(config, {
     input: path.join(repositoryRoot, "src/theme/global.css"),

@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { cpSync, rmSync } from "node:fs";
 import path from "node:path";
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, "..");
@@ -27,4 +28,20 @@ export function runExpo(
     env: { ...EXPO_ENV, ...env },
     stdio: ["ignore", "inherit", "inherit"],
   });
+}
+
+/** Exports the project in `projectRoot`, and copies the result into `outputDirectory`. */
+export function exportProject(
+  projectRoot: string,
+  outputDirectory: string,
+  apiUrl: string,
+  cliArguments: string[],
+): void {
+  // The CLI erases its output directory first, so it never gets one that the caller chose.
+  const stagingDirectory = path.join(projectRoot, ".expo/export");
+  runExpo(projectRoot, ["export", "--output-dir", stagingDirectory, ...cliArguments], {
+    EXPO_PUBLIC_API_URL: apiUrl,
+  });
+  cpSync(stagingDirectory, outputDirectory, { recursive: true });
+  rmSync(stagingDirectory, { recursive: true });
 }

@@ -1,9 +1,13 @@
+import { useState } from "react";
+
 import type { DateTimePickerProps } from "../../src/platform/dateTimePicker";
 import { useThemeColors } from "../../src/theme/useThemeColors";
 import { BrowserCalendar } from "./BrowserCalendar";
 
 export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const colors = useThemeColors();
+  // While it is being typed, a value can be incomplete or out of range.
+  const [draftValue, setDraftValue] = useState<string | null>(null);
   const isInline = props.display === "inline";
   if (isInline && props.mode === "date") return <BrowserCalendar {...props} />;
 
@@ -11,10 +15,12 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
     <input
       type={props.mode}
       aria-label={props.accessibilityLabel}
-      value={props.value}
+      value={draftValue ?? props.value}
+      onBlur={() => setDraftValue(null)}
       min={props.minimumValue}
       max={props.maximumValue}
       onChange={({ target }) => {
+        setDraftValue(target.value);
         if (target.value && target.validity.valid) props.onChange(target.value);
       }}
       style={{

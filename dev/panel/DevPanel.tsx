@@ -21,6 +21,7 @@ export function DevPanel({ session }: { session: DevSession }) {
         <View className="h-10 w-1 rounded-full bg-line-strong" />
       </Pressable>
       <Modal
+        aria-label="Dev panel"
         visible={isOpen}
         presentationStyle="pageSheet"
         animationType="slide"

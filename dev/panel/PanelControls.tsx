@@ -31,7 +31,7 @@ export function PanelButton({ label, isSelected = false, onPress }: PanelButtonP
   return (
     <Pressable
       role="button"
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       className={`min-h-11 justify-center rounded-xl px-3 active:opacity-60 ${isSelected ? "bg-accent" : "bg-raised"}`}
     >
