@@ -2,7 +2,7 @@ import { IRS_RATE_TABLE } from "../../contract/irsRates";
 import { toLocalTime, type IsoDate } from "./dates";
 import { groupBy } from "./groupBy";
 import { deriveLeg, type Leg } from "./leg";
-import { calculateDeductionCents } from "./money";
+import { allocateDeductionCents, calculateDeductionCents } from "./money";
 import { getIrsRate, type Rate } from "./rates";
 import { deriveDayId } from "./records/ids";
 import { compareText } from "./records/merge";
@@ -70,6 +70,12 @@ export function hasPendingRequests(day: Day): boolean {
     day.legs.some((leg) => leg.status === "pending") ||
     day.stops.some((stop) => stop.addressStatus === "pending")
   );
+}
+
+/** Each leg's share of the day's deduction. The shares sum to `day.deductionCents`. */
+export function allocateLegCents(day: Day): number[] {
+  const businessTenths = day.legs.map((leg) => (leg.tag === "business" ? leg.distanceTenths : 0));
+  return allocateDeductionCents(businessTenths, day.rateMills);
 }
 
 function calculateTotals(legs: Leg[], rateMills: number): Totals {

@@ -94,3 +94,11 @@ export function getStopLocation(stop: Stop): StopLocation {
 export function isAtPlace(location: StopLocation, place: PlaceRecord): boolean {
   return location.placeId === place.id || getLocationKey(location) === getLocationKey(place);
 }
+
+/** The name and the address, without repeating a name that is only the street line. */
+export function formatLocation({
+  label,
+  address,
+}: Pick<StopLocation, "label" | "address">): string {
+  return address === label || address.startsWith(`${label},`) ? address : `${label}, ${address}`;
+}

@@ -1,0 +1,69 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import type { Adapters } from "../platform/adapters";
+import { ApiClient } from "./api/ApiClient";
+import { CalendarService } from "./CalendarService";
+import { BulkEditService } from "./ledger/BulkEditService";
+import { DayEditor } from "./ledger/DayEditor";
+import { DayService } from "./ledger/DayService";
+import { Ledger } from "./ledger/Ledger";
+import { LegService } from "./ledger/LegService";
+import { PlaceService } from "./ledger/PlaceService";
+import { RateService } from "./ledger/RateService";
+import { StopService } from "./ledger/StopService";
+import { VehicleService } from "./ledger/VehicleService";
+import { LegResolver } from "./LegResolver";
+import { SubscriptionService } from "./subscription/SubscriptionService";
+
+/** Constructs every service, without reading or starting anything. Screens and background tasks share the result. */
+export function createServices(adapters: Adapters) {
+  const queryClient = new QueryClient();
+  const api = new ApiClient({ ...adapters, queryClient });
+  const ledger = new Ledger(adapters);
+  const subscription = new SubscriptionService(adapters);
+  const legResolver = new LegResolver({ ...adapters, api, ledger });
+  const dayEditor = new DayEditor(ledger, subscription);
+
+  return {
+    adapters,
+    api,
+    bulkEdits: new BulkEditService(ledger),
+    calendar: new CalendarService(adapters),
+    days: new DayService(ledger, dayEditor),
+    ledger,
+    legResolver,
+    legs: new LegService(ledger, dayEditor, legResolver),
+    places: new PlaceService(ledger, subscription, adapters),
+    queryClient,
+    rates: new RateService(ledger, api, adapters.storage),
+    stops: new StopService(dayEditor),
+    subscription,
+    vehicles: new VehicleService(ledger, subscription, adapters),
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Reads what a launch needs. Never rejects: the ledger's `status` says whether it could be read. */
+export async function loadServices({ ledger, rates, subscription }: Services): Promise<void> {
+  // The ledger turns ready last, so that no screen shows a wrong tier or rate first.
+  await Promise.all([subscription.load(), rates.load()]);
+  await ledger.load();
+}
+
+/** Loads the ledger and starts everything that runs while the app is open. Returns the function that stops it. */
+export function startServices(services: Services): () => void {
+  const { adapters, calendar, legResolver, rates, subscription } = services;
+  const stopFunctions = [
+    calendar.start(),
+    subscription.start(),
+    legResolver.start(),
+    adapters.appLifecycle.subscribeToForeground(() => void loadServices(services)),
+  ];
+  void loadServices(services)
+    .then(() => rates.refreshIrsRates())
+    .catch(() => {
+      // The table could not be stored. The next launch fetches it again.
+    });
+  return () => stopFunctions.forEach((stop) => stop());
+}

@@ -1,0 +1,95 @@
+import { z } from "zod";
+
+import type { MonthKey } from "../domain/dates";
+import { LedgerError } from "../domain/LedgerError";
+import type { Collections } from "../domain/records/version";
+import type { KeyValueStorage } from "../platform/keyValueStorage";
+import {
+  LEDGER_KEY_PREFIX,
+  MONTH_KEY_PREFIX,
+  readDocument,
+  writeDocument,
+  type DocumentDescriptor,
+  type ReadResult,
+  type StoredDocument,
+} from "./documents";
+import { StoredSet } from "./StoredSet";
+import { StoredValue } from "./StoredValue";
+
+/** Reads each document once and writes it whole. The caller serializes writes. */
+export class LedgerRepository {
+  /** Keys of the documents that may hold records which sync has not uploaded. */
+  readonly unsyncedKeys: StoredSet;
+  /** Months that may hold a pending leg or address. */
+  readonly pendingMonths: StoredSet;
+  private readonly deviceId: StoredValue<string | null>;
+  private readonly reads = new Map<string, Promise<ReadResult<Collections>>>();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly createId: () => string,
+  ) {
+    this.unsyncedKeys = new StoredSet(storage, "index/unsyncedKeys", () => this.listDocumentKeys());
+    this.pendingMonths = new StoredSet(storage, "index/pendingMonths", () => this.listMonths());
+    this.deviceId = new StoredValue(storage, "deviceId", z.string().nullable(), () => null);
+  }
+
+  async getDeviceId(): Promise<string> {
+    const storedId = await this.deviceId.get();
+    if (storedId !== null) return storedId;
+    const deviceId = this.createId();
+    await this.deviceId.set(deviceId);
+    return deviceId;
+  }
+
+  async read<T extends Collections>(descriptor: DocumentDescriptor<T>): Promise<ReadResult<T>> {
+    const read = this.reads.get(descriptor.key) ?? readDocument(this.storage, descriptor);
+    this.reads.set(descriptor.key, read);
+    const result = await read;
+    if (result.status === "unreadable" && this.reads.get(descriptor.key) === read)
+      this.reads.delete(descriptor.key);
+    return result as ReadResult<T>;
+  }
+
+  /** Rejects unless the document is usable, so that one which is not can never be overwritten. */
+  async readForWrite<T extends Collections>(
+    descriptor: DocumentDescriptor<T>,
+  ): Promise<StoredDocument<T>> {
+    const result = await this.read(descriptor);
+    if (result.status !== "ready")
+      throw new LedgerError(result.status, `document ${descriptor.key} is ${result.status}`);
+    return result;
+  }
+
+  /** Validates the records that are new in `document`, since an invalid one would damage all of it. */
+  async write<T extends Collections>(
+    descriptor: DocumentDescriptor<T>,
+    document: StoredDocument<T>,
+  ): Promise<void> {
+    const previous = await this.readForWrite(descriptor);
+    const newRecords = Object.entries(document.records).map(([name, records]) => {
+      const previousRecords = previous.records[name] ?? [];
+      return [name, records.filter((record, index) => record !== previousRecords[index])];
+    });
+    descriptor.schema.parse(Object.fromEntries(newRecords));
+
+    if (document.revision > previous.revision) await this.unsyncedKeys.add(descriptor.key);
+    await writeDocument(this.storage, descriptor.key, document);
+    this.reads.set(descriptor.key, Promise.resolve({ ...document, status: "ready" }));
+  }
+
+  async listDocumentKeys(): Promise<string[]> {
+    const keys = await this.storage.getAllKeys().catch((cause: unknown) => {
+      throw new LedgerError("unreadable", "could not list the storage keys", { cause });
+    });
+    return keys.filter((key) => key.startsWith(LEDGER_KEY_PREFIX)).sort();
+  }
+
+  /** The months that have a document, oldest first. */
+  async listMonths(): Promise<MonthKey[]> {
+    const keys = await this.listDocumentKeys();
+    return keys
+      .filter((key) => key.startsWith(MONTH_KEY_PREFIX))
+      .map((key) => key.slice(MONTH_KEY_PREFIX.length));
+  }
+}
