@@ -33,7 +33,9 @@ export function useSaveAction(): (action: () => Promise<unknown>) => Promise<boo
         showToast({
           tone: "error",
           message: code ? MESSAGES[code] : "That didn’t work. Please try again.",
-          action: canRetry ? { label: "Retry", onPress: () => void runSaveAction(action) } : undefined,
+          action: canRetry
+            ? { label: "Retry", onPress: () => void runSaveAction(action) }
+            : undefined,
         });
         return false;
       }

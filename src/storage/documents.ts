@@ -46,10 +46,13 @@ export const PROFILE_DOCUMENT: DocumentDescriptor<ProfileRecords> = {
   emptyRecords: EMPTY_PROFILE_RECORDS,
 };
 
+/** A year's report validates thousands of records, so the schema is compiled once. */
+const compiledMonthSchema = z.compile(monthRecordsSchema);
+
 export function getMonthDocument(month: MonthKey): DocumentDescriptor<MonthRecords> {
   return {
     key: MONTH_KEY_PREFIX + month,
-    schema: monthRecordsSchema,
+    schema: compiledMonthSchema,
     emptyRecords: EMPTY_MONTH_RECORDS,
   };
 }
