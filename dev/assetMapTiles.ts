@@ -6,6 +6,7 @@ let archive: Promise<ArrayBuffer> | undefined;
 
 /** dev/metro.config.js copies the archive of MAP_TILES_DIRECTORY or the fixture town to this path. */
 async function downloadArchive(): Promise<ArrayBuffer> {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves assets by require.
   const response = await fetch(Asset.fromModule(require("./generated/map.pmtiles")).uri);
   return response.arrayBuffer();
 }

@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import swift from "@ast-grep/lang-swift";
-import { parse, registerDynamicLanguage } from "@ast-grep/napi";
+import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
 
 import { REPOSITORY_ROOT } from "../expoCli";
 
@@ -46,14 +46,18 @@ export function checkSwiftSyntax(): string {
   registerDynamicLanguage({ swift });
   const files = listSwiftFiles(MODULES_DIRECTORY);
   const errorLocations = files.flatMap((file) =>
-    parse("swift", readFileSync(file, "utf8"))
-      .root()
-      // The parser recovers from a missing token by inserting an empty node.
-      .findAll({ rule: { any: [{ kind: "ERROR" }, { pattern: "$NODE", regex: "^$" }] } })
-      .map((node) => `${path.relative(REPOSITORY_ROOT, file)}:${node.range().start.line + 1}`),
+    findSyntaxErrors(parse("swift", readFileSync(file, "utf8")).root()).map(
+      (node) => `${path.relative(REPOSITORY_ROOT, file)}:${node.range().start.line + 1}`,
+    ),
   );
   assert.deepEqual(errorLocations, []);
   return `${files.length} files parsed`;
+}
+
+function findSyntaxErrors(node: SgNode): SgNode[] {
+  // The parser recovers from a missing token by inserting an empty node.
+  if (node.kind() === "ERROR" || node.text() === "") return [node];
+  return node.children().flatMap(findSyntaxErrors);
 }
 
 function listSwiftFiles(directory: string): string[] {
