@@ -1,19 +1,36 @@
 import * as L from "leaflet";
 import { type Header, PMTiles } from "pmtiles";
-import { leafletLayer } from "protomaps-leaflet";
+import { type Bbox, type LabelRule, leafletLayer } from "protomaps-leaflet";
 
 import type { MapColors } from "../mapColors";
 import { createLabelRules, createPaintRules } from "./basemapStyle";
 import { hostTileSource } from "./bridge";
+import type { LabelLayout } from "./labelLayout";
 
 /** An archive that reaches this zoom level holds every street. */
 const STREET_DETAIL_ZOOM = 13;
 
+function formatTileKey({ x, y, z }: L.Coords): string {
+  return `${x}:${y}:${z}`;
+}
+
+/** Drops each label of `rule` that has a bounding box for which `isFree` is false. */
+function filterLabels(rule: LabelRule, isFree: (bbox: Bbox) => boolean): LabelRule {
+  return {
+    ...rule,
+    symbolizer: {
+      place: (...args) =>
+        rule.symbolizer.place(...args)?.filter((label) => label.bboxes.every(isFree)),
+    },
+  };
+}
+
 /** The road tiles of the bundled archive. */
 export class Basemap {
-  private readonly bounds: L.LatLngBounds;
+  readonly bounds: L.LatLngBounds;
+  readonly hasStreetDetail: boolean;
   private readonly layer: ReturnType<typeof leafletLayer>;
-  private styleKey = "";
+  private readonly zoomsByTileKey = new Map<string, number>();
 
   /** Resolves to null when the app has no readable archive. */
   static async open(map: L.Map): Promise<Basemap | null> {
@@ -25,30 +42,44 @@ export class Basemap {
   private constructor(
     private readonly map: L.Map,
     archive: PMTiles,
-    private readonly header: Header,
+    header: Header,
   ) {
     this.bounds = L.latLngBounds([header.minLat, header.minLon], [header.maxLat, header.maxLon]);
+    this.hasStreetDetail = header.maxZoom >= STREET_DETAIL_ZOOM;
     this.layer = leafletLayer({
       sources: { "": { url: archive, maxDataZoom: header.maxZoom, levelDiff: 0 } },
       bounds: this.bounds,
       attribution: "",
     });
+    this.layer.on({
+      tileloadstart: ({ coords }: L.TileEvent) =>
+        this.zoomsByTileKey.set(formatTileKey(coords), coords.z),
+      tileunload: ({ coords }: L.TileEvent) => this.zoomsByTileKey.delete(formatTileKey(coords)),
+    });
   }
 
-  hasStreetsIn(bounds: L.LatLngBounds): boolean {
-    return this.header.maxZoom >= STREET_DETAIL_ZOOM && this.bounds.intersects(bounds);
-  }
+  /** Repaints the tiles in view, with labels only where `layout` has free space. */
+  draw(colors: MapColors, layout: LabelLayout): void {
+    const tileZoom = Math.round(this.map.getZoom());
+    const tileScale = this.map.getZoomScale(this.map.getZoom(), tileZoom);
+    const origin = this.map.getPixelBounds().getTopLeft();
+    const isFree = ({ minX, minY, maxX, maxY }: Bbox) =>
+      layout.isFree({
+        x: ((minX + maxX) / 2) * tileScale - origin.x,
+        y: ((minY + maxY) / 2) * tileScale - origin.y,
+        width: (maxX - minX) * tileScale,
+        height: (maxY - minY) * tileScale,
+      });
 
-  /** Repaints the tiles if `colors` or the fractional part of the zoom level changed. */
-  draw(colors: MapColors): void {
-    const tileScale = 2 ** (this.map.getZoom() - Math.round(this.map.getZoom()));
-    const styleKey = `${colors.land} ${tileScale}`;
-    if (styleKey === this.styleKey) return;
-    this.styleKey = styleKey;
     this.layer.paintRules = createPaintRules(colors);
-    this.layer.labelRules = createLabelRules(colors, tileScale);
+    this.layer.labelRules = createLabelRules(colors, tileScale).map((rule) =>
+      filterLabels(rule, isFree),
+    );
     this.layer.clearLayout();
-    this.layer.rerenderTiles();
+    // The layer paints only the zoom level requested last, so tiles of other levels are left alone.
+    for (const [key, zoom] of this.zoomsByTileKey) {
+      if (zoom === tileZoom) this.layer.rerenderTile(key);
+    }
     this.layer.addTo(this.map);
   }
 }

@@ -36,14 +36,15 @@ export class RouteOverlay {
     private readonly onSelect: (routeIndex: number) => void,
   ) {}
 
-  draw(scene: MapScene, showsRoadNames: boolean): void {
+  /** Returns the layout of the labels, for the basemap to keep its own labels clear of them. */
+  draw(scene: MapScene, showsRoadNames: boolean): LabelLayout {
     this.layers.clearLayers().addTo(this.map);
     const paths = decodePaths(scene);
     this.drawLines(paths, scene.selectedIndex);
     for (const { name, position } of listEndpoints(scene)) {
       createLabel(position, `endpoint ${name}`, []).marker.addTo(this.layers);
     }
-    this.drawLabels(scene, paths, showsRoadNames);
+    return this.drawLabels(scene, paths, showsRoadNames);
   }
 
   private drawLines(paths: L.LatLng[][], selectedIndex: number | null): void {
@@ -81,7 +82,7 @@ export class RouteOverlay {
     this.onSelect(distances.indexOf(Math.min(...distances)));
   }
 
-  private drawLabels(scene: MapScene, paths: L.LatLng[][], showsRoadNames: boolean): void {
+  private drawLabels(scene: MapScene, paths: L.LatLng[][], showsRoadNames: boolean): LabelLayout {
     const project = (position: L.LatLng) => this.map.latLngToContainerPoint(position);
     const { x: width, y: height } = this.map.getSize();
     const layout = new LabelLayout(
@@ -104,6 +105,7 @@ export class RouteOverlay {
       label.marker.on("click", () => this.onSelect(index));
       this.addLabel(label, (size) => layout.positionRouteLabel(index, size));
     });
+    return layout;
   }
 
   /** A label can be measured only once it is in the document. A null position removes it. */

@@ -17,10 +17,10 @@ const FONT_FAMILY = "-apple-system, Inter, sans-serif";
 
 /** Bottom to top. Each width is given in pixels at zoom levels 6, 11 and 17. */
 const ROAD_STYLES = [
-  { roadClass: "minor", color: "minorRoad", widths: [0, 0.45, 6] },
-  { roadClass: "medium", color: "minorRoad", widths: [0, 0.9, 9] },
-  { roadClass: "major", color: "majorRoad", widths: [0.4, 1.2, 12] },
-  { roadClass: "highway", color: "highway", widths: [0.9, 2.2, 15] },
+  { roadClass: "minor", color: "minorRoad", widths: [0, 0.5, 4.5] },
+  { roadClass: "medium", color: "minorRoad", widths: [0, 0.9, 7] },
+  { roadClass: "major", color: "majorRoad", widths: [0.4, 1.2, 9] },
+  { roadClass: "highway", color: "highway", widths: [0.9, 2.2, 11] },
 ] as const;
 
 function matchClass(...classes: string[]) {
@@ -70,29 +70,25 @@ export function createLabelRules(colors: MapColors, tileScale: number): LabelRul
     dataLayer: "road_labels",
     minzoom,
     filter: matchClass(...classes),
-    symbolizer: new Padding(
-      8,
-      new LineLabelSymbolizer({
+    symbolizer: new LineLabelSymbolizer({
         ...createText(colors.roadLabel, 500, 9),
         width: 3,
         position: LineLabelPlacement.Center,
-        repeatDistance: 400,
+        repeatDistance: 160,
       }),
-    ),
   });
   return [
     {
       dataLayer: "places",
       maxzoom: 14,
       sort: (a, b) => Number(b.population) - Number(a.population),
-      symbolizer: new Padding(
-        14,
+      symbolizer: new Padding(4,
         new CenteredTextSymbolizer({ ...createText(colors.placeLabel, 600, 11), width: 1.5 }),
       ),
     },
     createRoadRule(8, "highway"),
     createRoadRule(11, "major"),
-    createRoadRule(14, "medium"),
-    createRoadRule(15, "minor"),
+    createRoadRule(13, "medium"),
+    createRoadRule(14, "minor"),
   ];
 }

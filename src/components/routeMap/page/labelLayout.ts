@@ -54,6 +54,7 @@ export function samplePath(path: Point[]): Point[] {
 /** Positions labels one at a time in pixel space, each clear of the ones before it. */
 export class LabelLayout {
   private readonly occupiedBoxes: Box[];
+  private readonly allSamples: Point[];
 
   constructor(
     private readonly viewport: Size,
@@ -61,6 +62,7 @@ export class LabelLayout {
     obstacles: Box[],
   ) {
     this.occupiedBoxes = [...obstacles];
+    this.allSamples = routeSamples.flat();
   }
 
   /** Returns the centre for a label beside `endpoint` that covers the least of the routes. */
@@ -73,12 +75,7 @@ export class LabelLayout {
         y: endpoint.y + row * offsetY,
       })),
     );
-    const samples = this.routeSamples.flat().map((sample) => ({ ...sample, width: 0, height: 0 }));
-    return this.reserveBestBox(
-      candidates,
-      size,
-      (box) => samples.filter((sample) => measureOverlapArea(box, sample) > 0).length,
-    );
+    return this.reserveBestBox(candidates, size, (box) => this.countCoveredSamples(box));
   }
 
   /** Returns the centre for a label where the route is distinct, or null if it is out of view. */
@@ -102,6 +99,20 @@ export class LabelLayout {
         measureDistance(box, middle) / 20
       );
     });
+  }
+
+  /** Whether `box` is wholly in view and clear of the routes and of every positioned label. */
+  isFree(box: Box): boolean {
+    return (
+      box.x === clamp(box.x, box.width / 2, this.viewport.width) &&
+      box.y === clamp(box.y, box.height / 2, this.viewport.height) &&
+      this.occupiedBoxes.every((occupiedBox) => measureOverlapArea(box, occupiedBox) === 0) &&
+      this.countCoveredSamples(box) === 0
+    );
+  }
+
+  private countCoveredSamples(box: Box): number {
+    return this.allSamples.filter(({ x, y }) => measureOverlapArea(box, { x, y, width: 0, height: 0 }) > 0).length;
   }
 
   private reserveBestBox(candidates: Point[], size: Size, getCost: (box: Box) => number): Point {

@@ -50,10 +50,10 @@ function createMap(initialScene: MapScene): (scene: MapScene) => void {
 
   function drawScene() {
     if (basemap === undefined || !sceneBounds) return;
-    const hasStreets = basemap?.hasStreetsIn(sceneBounds) ?? false;
-    map.getContainer().classList.toggle("has-streets", hasStreets);
-    basemap?.draw(scene.colors);
-    overlay.draw(scene, !hasStreets);
+    const hasTiles = basemap?.bounds.intersects(sceneBounds) ?? false;
+    map.getContainer().classList.toggle("has-tiles", hasTiles);
+    const layout = overlay.draw(scene, !(hasTiles && basemap?.hasStreetDetail));
+    basemap?.draw(scene.colors, layout);
   }
 
   function fitScene() {

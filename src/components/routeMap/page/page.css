@@ -17,12 +17,12 @@ body,
   user-select: none;
 }
 
-/* The dots give a sense of movement where the bundled tiles have no streets. */
+/* The dots give a sense of movement where the bundled tiles have no coverage. */
 .map.leaflet-container {
   background: radial-gradient(var(--majorRoad) 0.8px, transparent 1.2px) 0 0 / 16px 16px var(--land);
 }
 
-.map.has-streets {
+.map.has-tiles {
   background: var(--land);
 }
 
@@ -32,11 +32,6 @@ body,
 
 .leaflet-outline-pane {
   z-index: 150;
-}
-
-/* Leaflet's additive blending would show the seams between translucent tiles. */
-.leaflet-container .leaflet-tile {
-  mix-blend-mode: normal;
 }
 
 .state {
@@ -80,7 +75,6 @@ body,
 }
 
 .state-name {
-  z-index: 300;
   color: var(--roadLabel);
   font-size: 9px;
   letter-spacing: 0.8px;
@@ -100,10 +94,12 @@ body,
 }
 
 .endpoint-name {
-  padding: 2px 6px;
+  padding: 1px 4px;
   border-radius: 6px;
-  background: var(--text);
-  color: var(--land);
+  background: color-mix(in srgb, var(--land) 85%, transparent);
+  color: var(--text);
+  font-size: 12px;
+  font-weight: 700;
 }
 
 .distance {
