@@ -137,7 +137,7 @@ addRelation(
 addWay(createRectangle([3060, 2560], [3940, 3940]), { leisure: "park", name: "Founders Park" });
 addWay(createRectangle([7060, 3560], [7940, 4940]), { leisure: "park", name: "Prairie Commons" });
 
-addNode(toCoordinate([2250, 3250]), { place: "town", name: TOWN.city, population: "18400" });
+addNode(toCoordinate([3250, 600]), { place: "town", name: TOWN.city, population: "18400" });
 addRelation(
   { outer: addWay(createRectangle([-2500, -1500], [14000, 7500])) },
   { type: "boundary", boundary: "administrative", admin_level: "8", name: TOWN.city },

@@ -9,6 +9,7 @@ import type { LabelLayout } from "./labelLayout";
 
 /** An archive that reaches this zoom level holds every street. */
 const STREET_DETAIL_ZOOM = 13;
+const SAME_NAME_DISTANCE_PX = 400;
 
 function formatTileKey({ x, y, z }: L.Coords): string {
   return `${x}:${y}:${z}`;
@@ -20,7 +21,7 @@ function filterLabels(rule: LabelRule, isFree: (bbox: Bbox) => boolean): LabelRu
     ...rule,
     symbolizer: {
       place: (...args) =>
-        rule.symbolizer.place(...args)?.filter((label) => label.bboxes.every(isFree)),
+        rule.symbolizer.place(...args)?.filter((label) => label.bboxes.every(isFree)).map((label) => ({ ...label, deduplicationDistance: SAME_NAME_DISTANCE_PX })),
     },
   };
 }

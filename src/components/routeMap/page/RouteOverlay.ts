@@ -3,14 +3,9 @@ import * as L from "leaflet";
 
 import type { MapScene } from "../mapMessages";
 import { createLabel } from "./createLabel";
-import { type Box, LabelLayout, type Point, samplePath, type Size } from "./labelLayout";
+import { LabelLayout, measureElement, type Point, samplePath, type Size } from "./labelLayout";
 
 const TOUCH_TARGET_PX = 44;
-
-function measureElement(element: Element): Box {
-  const { left, top, width, height } = element.getBoundingClientRect();
-  return { x: left + width / 2, y: top + height / 2, width, height };
-}
 
 function decodePaths(scene: MapScene): L.LatLng[][] {
   return scene.routes.map((route) => decode(route.polyline).map((point) => L.latLng(point)));

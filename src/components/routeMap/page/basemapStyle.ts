@@ -74,7 +74,8 @@ export function createLabelRules(colors: MapColors, tileScale: number): LabelRul
         ...createText(colors.roadLabel, 500, 9),
         width: 3,
         position: LineLabelPlacement.Center,
-        repeatDistance: 160,
+        // The spacing of candidate positions. Basemap keeps one label of each name in view.
+ repeatDistance: 12,
       }),
   });
   return [

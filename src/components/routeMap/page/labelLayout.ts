@@ -19,6 +19,11 @@ const SAMPLE_COUNT = 80;
 /** Makes any overlap outweigh every other preference. */
 const OVERLAP_PENALTY = 1000;
 
+export function measureElement(element: Element): Box {
+  const { left, top, width, height } = element.getBoundingClientRect();
+  return { x: left + width / 2, y: top + height / 2, width, height };
+}
+
 function measureDistance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }

@@ -6,7 +6,7 @@ import * as L from "leaflet";
 import type { MapScene } from "../mapMessages";
 import { Basemap } from "./Basemap";
 import { connectToHost, postToHost } from "./bridge";
-import { addOutline } from "./outline";
+import { addOutline, hideCoveredStateNames } from "./outline";
 import { getSceneBounds, RouteOverlay } from "./RouteOverlay";
 
 const FIT_OPTIONS: L.FitBoundsOptions = {
@@ -54,6 +54,7 @@ function createMap(initialScene: MapScene): (scene: MapScene) => void {
     map.getContainer().classList.toggle("has-tiles", hasTiles);
     const layout = overlay.draw(scene, !(hasTiles && basemap?.hasStreetDetail));
     basemap?.draw(scene.colors, layout);
+    hideCoveredStateNames(layout);
   }
 
   function fitScene() {

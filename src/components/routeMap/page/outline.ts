@@ -4,6 +4,7 @@ import type { GeometryCollection, Topology } from "topojson-specification";
 import statesTopology from "us-atlas/states-10m.json";
 
 import { createLabel } from "./createLabel";
+import { type LabelLayout, measureElement } from "./labelLayout";
 
 /** Above this zoom level, the error of the 1:10,000,000 borders is visible against the roads. */
 const MAX_BORDER_ZOOM = 10;
@@ -44,5 +45,11 @@ export function addOutline(map: L.Map): void {
     setVisible(borders, zoom <= MAX_BORDER_ZOOM);
     setVisible(names, zoom >= STATE_LABEL_ZOOMS.min && zoom <= STATE_LABEL_ZOOMS.max);
     map.getContainer().classList.toggle("has-borders", zoom <= MAX_BORDER_ZOOM);
+  });
+}
+
+export function hideCoveredStateNames(layout: LabelLayout): void {
+  document.querySelectorAll<HTMLElement>(".state-name").forEach((element) => {
+    element.style.visibility = layout.isFree(measureElement(element)) ? "visible" : "hidden";
   });
 }
