@@ -54,7 +54,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: "unit",
-      testMatch: ["<rootDir>/{contract,src,dev,scripts}/**/*.test.ts"],
+      testMatch: ["<rootDir>/{contract,src,dev,plugins,scripts}/**/*.test.ts"],
     },
     iosProject,
     {

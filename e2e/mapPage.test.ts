@@ -24,6 +24,7 @@ const scene = {
 
 let browser;
 beforeAll(async () => (browser = await launchBrowser()));
+afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
 afterAll(() => browser?.close());
 
 /** Resolves once a tile canvas holds an opaque pixel of `hexColor`. */

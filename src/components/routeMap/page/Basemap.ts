@@ -10,9 +10,15 @@ import type { LabelLayout } from "./labelLayout";
 /** An archive that reaches this zoom level holds every street. */
 const STREET_DETAIL_ZOOM = 13;
 const SAME_NAME_DISTANCE_PX = 400;
+const LABEL_LINE_TOLERANCE_PX = 2;
 
 function formatTileKey({ x, y, z }: L.Coords): string {
   return `${x}:${y}:${z}`;
+}
+
+/** The library labels only nearly straight stretches, and treats each vertex as a possible break. */
+function straightenLine<Vertex>(line: Vertex[]): Vertex[] {
+  return L.LineUtil.simplify(line as L.Point[], LABEL_LINE_TOLERANCE_PX) as Vertex[];
 }
 
 /** Drops each label of `rule` that has a bounding box for which `isFree` is false. */
@@ -20,8 +26,11 @@ function filterLabels(rule: LabelRule, isFree: (bbox: Bbox) => boolean): LabelRu
   return {
     ...rule,
     symbolizer: {
-      place: (...args) =>
-        rule.symbolizer.place(...args)?.filter((label) => label.bboxes.every(isFree)).map((label) => ({ ...label, deduplicationDistance: SAME_NAME_DISTANCE_PX })),
+      place: (layout, lines, feature) =>
+        rule.symbolizer
+          .place(layout, lines.map(straightenLine), feature)
+          ?.filter((label) => label.bboxes.every(isFree))
+          .map((label) => ({ ...label, deduplicationDistance: SAME_NAME_DISTANCE_PX })),
     },
   };
 }

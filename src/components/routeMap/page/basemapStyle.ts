@@ -71,19 +71,20 @@ export function createLabelRules(colors: MapColors, tileScale: number): LabelRul
     minzoom,
     filter: matchClass(...classes),
     symbolizer: new LineLabelSymbolizer({
-        ...createText(colors.roadLabel, 500, 9),
-        width: 3,
-        position: LineLabelPlacement.Center,
-        // The spacing of candidate positions. Basemap keeps one label of each name in view.
- repeatDistance: 12,
-      }),
+      ...createText(colors.roadLabel, 500, 9),
+      width: 3,
+      position: LineLabelPlacement.Center,
+      // The spacing of candidate positions. Basemap keeps one label of each name in view.
+      repeatDistance: 12,
+    }),
   });
   return [
     {
       dataLayer: "places",
       maxzoom: 14,
       sort: (a, b) => Number(b.population) - Number(a.population),
-      symbolizer: new Padding(4,
+      symbolizer: new Padding(
+        4,
         new CenteredTextSymbolizer({ ...createText(colors.placeLabel, 600, 11), width: 1.5 }),
       ),
     },

@@ -117,7 +117,9 @@ export class LabelLayout {
   }
 
   private countCoveredSamples(box: Box): number {
-    return this.allSamples.filter(({ x, y }) => measureOverlapArea(box, { x, y, width: 0, height: 0 }) > 0).length;
+    return this.allSamples.filter(
+      ({ x, y }) => measureOverlapArea(box, { x, y, width: 0, height: 0 }) > 0,
+    ).length;
   }
 
   private reserveBestBox(candidates: Point[], size: Size, getCost: (box: Box) => number): Point {

@@ -31,7 +31,10 @@ export function addOutline(map: L.Map): void {
   const names = L.layerGroup(
     states.features.map(
       ({ geometry, properties }) =>
-        createLabel(findLabelPosition(geometry), "state-name", [properties.name], { pane, zIndexOffset: 1000 }).marker,
+        createLabel(findLabelPosition(geometry), "state-name", [properties.name], {
+          pane,
+          zIndexOffset: 1000,
+        }).marker,
     ),
   );
 
