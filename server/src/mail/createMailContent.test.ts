@@ -31,7 +31,7 @@ test("adds a rounding line when the days sum to another amount than miles × rat
   expect(content.deduction).toBe("$4.36");
   expect(content.rateRows).toEqual([
     ["6.0 mi × $0.725", "$4.35"],
-    ["Rounding (once per day)", "+$0.01"],
+    ["Daily rounding", "+$0.01"],
   ]);
 });
 

@@ -20,7 +20,7 @@ export interface MailContent {
 }
 
 const BREAKDOWN_FORMATS: Record<BreakdownUnit, [string, Intl.DateTimeFormatOptions]> = {
-  day: ["Day", { month: "short", day: "numeric", year: "numeric" }],
+  day: ["Day", { month: "short", day: "numeric" }],
   month: ["Month", { month: "short", year: "numeric" }],
   year: ["Year", { year: "numeric" }],
 };
@@ -28,7 +28,11 @@ const BREAKDOWN_FORMATS: Record<BreakdownUnit, [string, Intl.DateTimeFormatOptio
 export function createMailContent(summary: ReportSummary): MailContent {
   const { startDate, endDate, legCount, rateLines } = summary;
   const [breakdownTitle, breakdownDateOptions] = BREAKDOWN_FORMATS[summary.breakdownUnit];
-  const breakdownDateFormat = createDateFormat(breakdownDateOptions);
+  const spansYears = startDate.slice(0, 4) !== endDate.slice(0, 4);
+  const breakdownDateFormat = createDateFormat({
+    year: spansYears ? "numeric" : undefined,
+    ...breakdownDateOptions,
+  });
   const hasEstimate = rateLines.some((line) => line.isEstimate);
 
   return {
@@ -90,7 +94,7 @@ function createRateRows({ rateLines, roundingCents }: ReportSummary): MailConten
   });
   if (roundingCents !== 0) {
     const sign = roundingCents > 0 ? "+" : "−";
-    rows.push(["Rounding (once per day)", sign + formatDollars(Math.abs(roundingCents))]);
+    rows.push(["Daily rounding", sign + formatDollars(Math.abs(roundingCents))]);
   }
   return rows;
 }

@@ -19,7 +19,6 @@ type Color = keyof typeof COLORS;
 const FONT = "-apple-system,BlinkMacSystemFont,Inter,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 const EYEBROW = "font-size:12px;font-weight:600;letter-spacing:.6px;text-transform:uppercase";
 const TABLE = 'width="100%" cellpadding="0" cellspacing="0"';
-const LAYOUT_TABLE = `role="presentation" ${TABLE}`;
 const RULE = `border-top:1px solid ${COLORS.border[0]}`;
 
 const DARK_STYLES = [
@@ -48,11 +47,17 @@ function renderNoteCard(color: Color, title: string, detail: string): string {
 function renderMilesCell(color: Color, label: string, miles: string): string {
   const dot = renderText("span", color, "", "●");
   const unit = renderText("span", "secondary", "font-size:14px;font-weight:400", "mi");
-  const card = renderCard(
-    renderText("div", "secondary", EYEBROW, `${dot} ${label}`) +
-      renderText("div", "primary", "font-size:22px;font-weight:700", `${miles}&nbsp;${unit}`),
-  );
-  return `<td width="49%" valign="top">${card}</td>`;
+  return `<td width="50%">
+    ${renderText("div", "secondary", EYEBROW, `${dot} ${label}`)}
+    ${renderText("div", "primary", "font-size:20px;font-weight:700", `${miles} ${unit}`)}
+  </td>`;
+}
+
+function renderMilesCard({ businessMiles, personalMiles }: MailContent): string {
+  return renderCard(`<table role="presentation" ${TABLE}><tr>
+    ${renderMilesCell("accent", "Business", businessMiles)}
+    ${renderMilesCell("personal", "Personal", personalMiles)}
+  </tr></table>`);
 }
 
 function renderRow(tag: "td" | "th", color: Color, style: string, cells: string[]): string {
@@ -77,7 +82,7 @@ function renderBreakdown({ breakdownHeader, breakdownRows }: MailContent): strin
   const rowStyle = `${RULE};padding:9px 0;font-size:14px`;
   return `
     <table ${TABLE} style="margin:28px 0 16px">
-      ${renderRow("th", "secondary", `${EYEBROW};font-size:11px;padding-bottom:8px`, breakdownHeader)}
+      ${renderRow("th", "secondary", `${EYEBROW};font-size:11px;letter-spacing:0;padding-bottom:8px`, breakdownHeader)}
       ${breakdownRows.map((row) => renderRow("td", "primary", rowStyle, row)).join("\n")}
     </table>`;
 }
@@ -107,11 +112,7 @@ export function renderMailHtml(content: MailContent): string {
     ${renderText("div", "secondary", "font-size:14px;margin-bottom:20px", content.scopeNote)}
 
     ${content.warnings.map(({ title, detail }) => renderNoteCard("warning", title, detail)).join("")}
-    <table ${LAYOUT_TABLE}><tr>
-      ${renderMilesCell("accent", "Business", content.businessMiles)}
-      <td width="2%"></td>
-      ${renderMilesCell("personal", "Personal", content.personalMiles)}
-    </tr></table>
+    ${renderMilesCard(content)}
     ${renderRateCard(content)}
     ${renderBreakdown(content)}
     ${renderNoteCard("primary", `Attached: ${content.attachmentName}`, content.attachmentNote)}
