@@ -1,0 +1,65 @@
+import {
+  MAX_GEOCODE_MATCH_COUNT,
+  type Coordinate,
+  type GeocodeMatch,
+} from "../../../../contract/api";
+import { getDistanceM } from "../geometry";
+import { MAX_COST_SPREAD } from "./costs";
+import type { Candidate } from "./selectCandidates";
+
+export interface ScoredMatch {
+  candidate: Candidate;
+  /** The label up to the city. */
+  streetLine: string;
+  position: Coordinate;
+  matchType: GeocodeMatch["matchType"];
+  cost: number;
+}
+
+/** Two matches on streets of one name that are closer than this are the same place. */
+const SAME_PLACE_DISTANCE_M = 1000;
+
+function isSamePlace(better: ScoredMatch, other: ScoredMatch): boolean {
+  const isNear = getDistanceM(better.position, other.position) < SAME_PLACE_DISTANCE_M;
+  if (other.candidate.interpretation.crossStreetNames.length > 0) return isNear;
+  const isSameName = better.candidate.street.key === other.candidate.street.key;
+  const isSameCity = better.candidate.city === other.candidate.city;
+  return isSameName && (isNear || (isSameCity && other.matchType === "street"));
+}
+
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 1e6) / 1e6;
+}
+
+function toGeocodeMatch({ candidate, streetLine, position, matchType }: ScoredMatch): GeocodeMatch {
+  const { street, city, interpretation } = candidate;
+  // The ZIP code that the user typed is more reliable than one inferred from the position.
+  const postcode =
+    (street.isPostcodeInferred && interpretation.locality.postcode) || street.postcode;
+  return {
+    label: `${streetLine}, ${city}, ${street.state} ${postcode}`,
+    lat: roundDegrees(position.lat),
+    lon: roundDegrees(position.lon),
+    matchType,
+  };
+}
+
+/** Orders `matches` by cost, and drops duplicates and those far behind the best. */
+export function rankMatches(matches: ScoredMatch[]): GeocodeMatch[] {
+  const sorted = matches.toSorted(
+    (a, b) => a.cost - b.cost || a.candidate.street.id.localeCompare(b.candidate.street.id),
+  );
+  const maxCost = (sorted[0]?.cost ?? 0) + MAX_COST_SPREAD;
+  const kept: ScoredMatch[] = [];
+  for (const match of sorted.filter(({ cost }) => cost <= maxCost)) {
+    const index = kept.findIndex((better) => isSamePlace(better, match));
+    if (index < 0) kept.push(match);
+    else if (match.matchType === "address" && kept[index]?.matchType !== "address")
+      kept[index] = match;
+  }
+  const results = new Map<string, GeocodeMatch>();
+  for (const result of kept.map(toGeocodeMatch)) {
+    if (!results.has(result.label)) results.set(result.label, result);
+  }
+  return [...results.values()].slice(0, MAX_GEOCODE_MATCH_COUNT);
+}

@@ -1,0 +1,50 @@
+import { isOneEditApart } from "../text/isOneEditApart";
+import { createToken, type Token } from "../text/tokenize";
+import {
+  CANONICAL_WORDS,
+  COMMON_SUFFIXES,
+  DIRECTIONALS,
+  NUMBER_WORDS,
+  SUFFIXES,
+} from "../text/vocabulary";
+
+const MAX_RESPELLING_COUNT = 12;
+const STRUCTURAL_WORDS = [...COMMON_SUFFIXES, ...DIRECTIONALS.keys(), "trail", "loop"];
+/** Words whose canonical form is not their spelling, so that a typo in one changes the index key. */
+const CORRECTABLE_WORDS = [
+  ...STRUCTURAL_WORDS,
+  ...["ave", "blvd", "pkwy", "hwy", "saint", "avenida"],
+  ...NUMBER_WORDS.keys(),
+  ...[...SUFFIXES.keys()].filter((word) => !STRUCTURAL_WORDS.includes(word)),
+];
+
+function listReplacements({ text, word }: Token, isLast: boolean): string[][] {
+  // "2100S" and "412N": a directional without its space.
+  const [, digits, directional] = /^(\d+)([nsew]|[ns][ew])$/.exec(text) ?? [];
+  if (digits && directional) return [[digits, directional]];
+  if (/\d/.test(word) || COMMON_SUFFIXES.has(word)) return [];
+
+  const completions = isLast ? STRUCTURAL_WORDS.filter((whole) => whole.startsWith(text)) : [];
+  const isKnown = CANONICAL_WORDS.get(text) === text || DIRECTIONALS.has(word);
+  const corrections =
+    isKnown || text.length < 3
+      ? []
+      : CORRECTABLE_WORDS.filter((known) => isOneEditApart(text, known));
+  return (
+    [...new Set([...completions, ...corrections])]
+      // "North" is not the unfinished form of "Northeast": it is a different directional.
+      .filter((replacement) => !(DIRECTIONALS.has(word) && DIRECTIONALS.has(replacement)))
+      .map((replacement) => [replacement])
+  );
+}
+
+/** Lists copies of `tokens` with one mistyped or unfinished suffix, directional or number repaired. */
+export function listRespellings(tokens: Token[]): Token[][] {
+  return tokens
+    .flatMap((token, index) =>
+      listReplacements(token, index === tokens.length - 1).map((texts) =>
+        tokens.toSpliced(index, 1, ...texts.map((text) => createToken(text, token.segment))),
+      ),
+    )
+    .slice(0, MAX_RESPELLING_COUNT);
+}

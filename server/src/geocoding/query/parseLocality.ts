@@ -1,0 +1,119 @@
+import { findStateCode, getCityKey, STATE_NAMES } from "../postalData";
+import type { Token } from "../text/tokenize";
+import { DIRECTIONALS, SUFFIXES } from "../text/vocabulary";
+
+/** One reading of the text after the street. */
+export interface Locality {
+  /** Empty if the text names no city. */
+  cityKey: string;
+  /** False if the words taken as the city could be the rest of the street's name. */
+  isCityDistinct: boolean;
+  /** True if the query ends in the city, which may then be unfinished. */
+  endsInCity: boolean;
+  /** Empty if the text names no state. An unfinished state gives several. */
+  states: string[];
+  postcode: string | null;
+}
+
+export interface StreetEnd {
+  segment: number;
+  /** True if the street ends in a suffix or a directional, so that its name is probably over. */
+  isComplete: boolean;
+}
+
+const MAX_STATE_TOKEN_COUNT = 3;
+const BARE_UNITS =
+  /^(rear|front|upper|lower|upstairs|downstairs|basement|bsmt|penthouse|ph|lobby)$/;
+
+function isPostcode(token: Token): boolean {
+  return /^\d{5}$/.test(token.text);
+}
+
+/** "3B" in "412 Alder St 3B Dayton". */
+function isBareUnit(token: Token): boolean {
+  if (isPostcode(token) || token.isOrdinal || DIRECTIONALS.has(token.word)) return false;
+  return /\d|^[a-z]$/.test(token.text) || BARE_UNITS.test(token.text);
+}
+
+function joinText(tokens: Token[]): string {
+  return tokens.map((token) => token.text).join("");
+}
+
+function getSegment(tokens: Token[], member: Token | undefined): Token[] {
+  return tokens.filter((token) => token.segment === member?.segment);
+}
+
+function listStatesStartingWith(text: string): string[] {
+  return [...STATE_NAMES].filter(([name]) => name.startsWith(text)).map(([, code]) => code);
+}
+
+interface CityAndStates {
+  city: Token[];
+  states: string[];
+}
+
+function listReadingsWithState(tokens: Token[], canBeUnfinished: boolean): CityAndStates[] {
+  const readings: CityAndStates[] = [];
+  for (let start = 0; start < tokens.length; start += 1) {
+    const city = getSegment(tokens.slice(0, start), tokens[start - 1]);
+    const lastEnd = Math.min(tokens.length, start + MAX_STATE_TOKEN_COUNT);
+    for (let end = start + 1; end <= lastEnd; end += 1) {
+      const isLast = end === tokens.length;
+      const text = joinText(tokens.slice(start, end));
+      const state = findStateCode(text);
+      if (state && (isLast || city.length > 0)) readings.push({ city, states: [state] });
+      if (!state && isLast && canBeUnfinished && city.length > 0) {
+        const states = listStatesStartingWith(text);
+        if (states.length > 0) readings.push({ city, states });
+      }
+    }
+  }
+  return readings;
+}
+
+function listReadingsWithoutState(tokens: Token[]): CityAndStates[] {
+  const firstSegment = getSegment(tokens, tokens[0]);
+  const rest = tokens.slice(firstSegment.length);
+  // In "Buffalo, New York" and "Dayton, KY", the state must not be ignored or taken as the city.
+  if (rest.some((token) => findStateCode(joinText(getSegment(rest, token))))) return [];
+  const cities = rest.length > 0 ? [firstSegment, getSegment(rest, rest.at(-1))] : [firstSegment];
+  return cities.map((city) => ({ city, states: [] }));
+}
+
+/**
+ * Lists the readings of `tail`, the tokens after a street, as `[remarks] [city] [state] [ZIP]
+ * [remarks]`. Returns none if the street's own segment has words that no reading explains.
+ */
+export function parseLocality(tail: Token[], streetEnd: StreetEnd): Locality[] {
+  let start = 0;
+  for (const token of tail) {
+    const followsStreet = streetEnd.isComplete || token.segment !== streetEnd.segment;
+    const isInitial =
+      token === tail.at(-1) && /^[a-z]$/.test(token.text) && token.segment !== streetEnd.segment;
+    if (!followsStreet || !isBareUnit(token) || isInitial) break;
+    start += 1;
+  }
+  const postcodeToken = tail.find(isPostcode);
+  const tokens = tail.slice(start, postcodeToken ? tail.indexOf(postcodeToken) : undefined);
+  // An unfinished ZIP code.
+  if (/^\d{1,4}$/.test(tokens.at(-1)?.text ?? "")) tokens.pop();
+
+  const first = tokens[0];
+  const adjoinsStreet = first?.segment === streetEnd.segment;
+  const continuesStreet =
+    adjoinsStreet &&
+    (!streetEnd.isComplete || SUFFIXES.has(first.word) || DIRECTIONALS.has(first.word));
+  return [...listReadingsWithState(tokens, !postcodeToken), ...listReadingsWithoutState(tokens)]
+    .filter(({ city }) => !continuesStreet || city.length === 0 || city[0] === first)
+    .map(({ city, states }) => ({
+      cityKey: getCityKey(city),
+      isCityDistinct: !continuesStreet,
+      endsInCity: city.length > 0 && city.at(-1) === tail.at(-1),
+      states,
+      postcode: postcodeToken?.text ?? null,
+    }))
+    .filter(({ cityKey, states }) => {
+      // "Main St NE" and "Oak Ct" do not name Nebraska and Connecticut.
+      return !(continuesStreet && cityKey === "" && states.length > 0 && !postcodeToken);
+    });
+}

@@ -1,0 +1,170 @@
+import { COSTS } from "../matching/costs";
+import { findStateCode } from "../postalData";
+import { getRangeEnds, parseHouseNumber, type HouseNumber } from "../text/houseNumber";
+import { listStreetNames, readHighway, type StreetName } from "../text/streetName";
+import type { Token } from "../text/tokenize";
+import { COMMON_SUFFIXES, DIRECTIONALS, SUFFIXES } from "../text/vocabulary";
+import { parseLocality, type Locality } from "./parseLocality";
+
+/** One reading of a whole query. The data, not the parser, decides which reading is right. */
+export interface Interpretation {
+  houseNumber: HouseNumber | null;
+  streetNames: StreetName[];
+  /** The other street of an intersection, or empty. */
+  crossStreetNames: StreetName[];
+  locality: Locality;
+  /** True if the query ends in the street, which may then be unfinished. */
+  endsInStreet: boolean;
+  /** True if the reading is too speculative to be shown as a bare street. */
+  requiresHouse: boolean;
+  /** True if a word has been corrected already, so that no second typo is assumed. */
+  isRespelled?: boolean;
+  cost: number;
+}
+
+type StreetReading = Pick<Interpretation, "streetNames" | "locality" | "endsInStreet">;
+
+const MAX_STREET_TOKEN_COUNT = 8;
+const MAX_HOUSE_NUMBER_POSITION_COUNT = 4;
+const MAX_INTERPRETATION_COUNT = 120;
+
+/** "Dayton, OH" on the line above the street. */
+function findLeadingLocality(tokens: Token[], streetStart: number): Token[] {
+  const leading = tokens.filter((token) => token.segment < (tokens[streetStart]?.segment ?? 0));
+  const last = leading.at(-1)?.text ?? "";
+  const followsCity = leading.length > 1 && leading.at(-2)?.segment !== leading.at(-1)?.segment;
+  const followsState = findStateCode(leading.at(-2)?.text ?? "") !== null;
+  return (followsCity && findStateCode(last)) || (followsState && /^\d{5}$/.test(last))
+    ? leading
+    : [];
+}
+
+/** Lists each street that can begin at index `start`, with each reading of what follows it. */
+function listStreetReadings(tokens: Token[], start: number): StreetReading[] {
+  const readings: StreetReading[] = [];
+  const segment = tokens[start]?.segment ?? 0;
+  const lastEnd = Math.min(tokens.length, start + MAX_STREET_TOKEN_COUNT);
+  for (let end = start + 1; end <= lastEnd && tokens[end - 1]?.segment === segment; end += 1) {
+    const span = tokens.slice(start, end);
+    const next = tokens[end];
+    const endsInsideHighway =
+      next?.segment === segment &&
+      next.text.length < 5 &&
+      listStreetNames([...span, next]).some(
+        (name) => name.baseTokens.at(-1) === next && readHighway(name.baseTokens),
+      );
+    if (endsInsideHighway) continue;
+
+    const streetNames = listStreetNames(span);
+    const isComplete = streetNames.some((name) => name.type ?? name.postdirectional);
+    const tail = next ? tokens.slice(end) : findLeadingLocality(tokens, start);
+    for (const locality of parseLocality(tail, { segment, isComplete })) {
+      readings.push({ streetNames, locality, endsInStreet: !next });
+    }
+  }
+  return readings;
+}
+
+interface HouseNumberReading {
+  text: string;
+  tokenCount: number;
+  cost: number;
+}
+
+function listHouseNumberReadings(token: Token, next: Token): HouseNumberReading[] {
+  const text = /\d/.test(token.text) ? token.text : token.word;
+  if (/^\d\/\d$/.test(next.text)) return [{ text: `${text} ${next.text}`, tokenCount: 2, cost: 0 }];
+  const readings = [{ text, tokenCount: 1, cost: 0 }];
+  const cost = COSTS.unusualHouseNumber;
+  if (/^[a-z]$/.test(next.text) && !DIRECTIONALS.has(next.word)) {
+    readings.push({ text: text + next.text, tokenCount: 2, cost });
+  }
+  if (/^\d\d$/.test(next.text))
+    readings.push({ text: `${text}-${next.text}`, tokenCount: 2, cost });
+  return [...readings, ...getRangeEnds(text).map((end) => ({ text: end, tokenCount: 1, cost }))];
+}
+
+function canBeHouseNumber(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!token || !parseHouseNumber(/\d/.test(token.text) ? token.text : token.word)) return false;
+  // "421D" and "83R" are house numbers, although they look like unfinished ordinals.
+  if (token.isOrdinal && !/^\d+[a-z]$/.test(token.text)) return false;
+  const previous = tokens[index - 1];
+  const followsStreetWord =
+    previous?.segment === token.segment &&
+    (DIRECTIONALS.has(previous.word) || /^(highway|route|road|us|sr|cr|fm|i)$/.test(previous.word));
+  return !followsStreetWord;
+}
+
+/** True if the tokens before `index` in its segment already hold a house number and a street word. */
+function followsAddress(tokens: Token[], index: number): boolean {
+  const preceding = tokens
+    .slice(0, index)
+    .filter(({ segment }) => segment === tokens[index]?.segment);
+  const numberIndex = preceding.findIndex((token) => /^\d/.test(token.text) && !token.isOrdinal);
+  if (numberIndex < 0) return false;
+  const between = preceding.slice(numberIndex + 1);
+  // "100 5 Mile Rd" and "37 12 81st St" begin with the house number; "Studio 54 412 …" does not.
+  if (between.length === 0) return numberIndex === 0;
+  return between.some(({ word }) => DIRECTIONALS.has(word) || COMMON_SUFFIXES.has(word));
+}
+
+function listAddresses(tokens: Token[]): Interpretation[] {
+  const positions = [...tokens.keys()]
+    .filter((index) => canBeHouseNumber(tokens, index) && !followsAddress(tokens, index))
+    .slice(0, MAX_HOUSE_NUMBER_POSITION_COUNT);
+  return positions.flatMap((index, rank) => {
+    const [token, next] = tokens.slice(index);
+    // Only a leading number may be cut off from its street by a comma: "412, North Alder Street".
+    const isAlone = tokens[index - 1]?.segment !== token?.segment;
+    if (!token || !next || (next.segment !== token.segment && (rank > 0 || !isAlone))) return [];
+    return listHouseNumberReadings(token, next).flatMap(({ text, tokenCount, cost }) => {
+      const houseNumber = parseHouseNumber(text);
+      if (!houseNumber) return [];
+      return listStreetReadings(tokens, index + tokenCount).map((reading) => ({
+        ...reading,
+        houseNumber,
+        crossStreetNames: [],
+        requiresHouse: cost > 0 || (rank > 0 && !isAlone),
+        cost: cost + rank * COSTS.laterHouseNumber,
+      }));
+    });
+  });
+}
+
+function createNumberless(reading: StreetReading, crossStreetNames: StreetName[]): Interpretation {
+  return { ...reading, houseNumber: null, crossStreetNames, requiresHouse: false, cost: 0 };
+}
+
+function listIntersections(tokens: Token[]): Interpretation[] {
+  return tokens.flatMap((token, index) => {
+    if (token.word !== "and") return [];
+    const crossStreet = tokens.slice(0, index).filter(({ segment }) => segment === token.segment);
+    if (crossStreet.length === 0 || crossStreet.length > MAX_STREET_TOKEN_COUNT) return [];
+    const crossStreetNames = listStreetNames(crossStreet);
+    return listStreetReadings(tokens, index + 1).map((reading) =>
+      createNumberless(reading, crossStreetNames),
+    );
+  });
+}
+
+/** A street without a number: the first segment or, after a business name, the second. */
+function listStreets(tokens: Token[]): Interpretation[] {
+  const secondSegmentStart = tokens.findIndex((token) => token.segment !== tokens[0]?.segment);
+  const hasLeadingName =
+    secondSegmentStart > 0 &&
+    tokens
+      .slice(0, secondSegmentStart)
+      .every(({ word }) => !/\d/.test(word) && word !== "and" && !SUFFIXES.has(word));
+  return (hasLeadingName ? [0, secondSegmentStart] : [0])
+    .flatMap((start) => listStreetReadings(tokens, start))
+    .map((reading) => createNumberless(reading, []));
+}
+
+/** Lists the plausible readings of `tokens` as an address, an intersection or a street. */
+export function parseQuery(tokens: Token[]): Interpretation[] {
+  return [...listAddresses(tokens), ...listIntersections(tokens), ...listStreets(tokens)].slice(
+    0,
+    MAX_INTERPRETATION_COUNT,
+  );
+}

@@ -1,0 +1,41 @@
+import { foldText } from "../text/tokenize";
+
+const UNIT_DESIGNATORS =
+  "apartment|apt|suite|ste|unit|building|bldg|floor|flr|fl|room|rm|department|dept|lot|space|spc|trailer|trlr|hangar|hngr|office|ofc|slip|pmb|box|gate|door|level|number|no";
+/** "3B", "B-2", "B". */
+const UNIT_IDENTIFIER = String.raw`(?:[a-z]{0,2}-?\d{1,4}(?:-?[a-z]{1,2}\d*|-\d+)?|[a-z])`;
+
+/** Each match becomes a segment separator. Order matters: a phone number is not a unit. */
+const NOISE_PATTERNS = [
+  /(?<!\S)\S+@\S+\.\S+|\b(?:https?:\/\/|www\.)\S+/g,
+  /(?:\+?\b1[ .-]?)?(?:\(\d{3}\)|\b\d{3})[ .-]?\d{3}[ .-]\d{4}\b(?:\s*(?:x|ext\.?)\s*\d+)?|\+?\b1?\d{10}\b/g,
+  /\b(?:p\.? ?o\.?|post office) box\s*#?\s*\d+/g,
+  // "FL 33101" is Florida, and "RM 620" is a Texas highway.
+  new RegExp(
+    String.raw`\b(?!fl\.? +\d{3}|(?<=\d )rm \d)(?:${UNIT_DESIGNATORS})(?:[ .#]+(?:no\.? *)?|(?=\d))${UNIT_IDENTIFIER}\b(?! (?:st|street|ave|avenue|rd|road)\b(?! [a-z]{3}))`,
+    "g",
+  ),
+  /\b(?:apartment|apt|suite|unit|bldg)[ .#]+(?:\d+|[a-z]{2}|rear|front|upper|lower|main)\b/g,
+  /\b(?:\d+(?:st|nd|rd|th)|first|second|third|fourth|fifth|ground|top) (?:floor|flr|fl)\b(?! +\d{5})/g,
+  /# *[a-z\d-]*/g,
+  /\b(?:apartment|apt|suite|ste|unit|bldg)\W*$/g,
+  /\b(?:united states(?: of america)?|usa|u\.s\.a\.?|estados unidos)(?= *(?:$|[,\n•|]))|(?<=[, \n])u\.?s\.?\W*$/g,
+  /(?<=,)[a-z .]+ (?:county|parish)(?= *,)/g,
+  /^\W*(?:the )?(?:corner|intersection) of\b/g,
+];
+
+/** Removes remarks in brackets, units, phone numbers, links and the country from `query`. */
+export function removeNoise(query: string): string {
+  const text = NOISE_PATTERNS.reduce(
+    (remainder, pattern) => remainder.replace(pattern, ","),
+    foldText(query).replace(/[^\S\n\r\t\u2028\u2029]+/g, " "),
+  );
+  return text
+    .replace(/\b(\d{5})[- ]\d{4}\b(?! [a-z])|\b(\d{5})\d{4}\b|(?<=[a-z,] )(\d{5})-\d*$/g, "$1$2$3")
+    .replace(/[([]([^)\]]*)[)\]]?/g, (_remark, content: string, offset: number, whole: string) =>
+      // "Acme (412 N Alder St, Dayton)": the brackets hold the address, not a remark about it.
+      /\d \S+ [a-z]/.test(content) && !/\d [a-z]/.test(whole.slice(0, offset))
+        ? `,${content},`
+        : ",",
+    );
+}

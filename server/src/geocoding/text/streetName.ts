@@ -1,0 +1,105 @@
+import { STATE_CODES } from "../postalData";
+import { joinWords, type Token } from "./tokenize";
+import { COMMON_SUFFIXES, DIRECTIONALS, SUFFIXES } from "./vocabulary";
+
+/** One way to divide a street name into parts. "Oak Hill" is "Oak" + "Hill", or lacks its suffix. */
+export interface StreetName {
+  predirectional: string | null;
+  /** The name without directionals and type. It is the key in the index. */
+  base: string;
+  baseTokens: Token[];
+  /** The suffix ("avenue"), or the network of a numbered highway ("us", "county"). */
+  type: string | null;
+  postdirectional: string | null;
+}
+
+const HIGHWAY_NETWORKS: [RegExp, string | null][] = [
+  [/^(us|u south|united states)( highway| route)?$/, "us"],
+  [/^(i|ih|interstate)( highway)?$/, "interstate"],
+  [/^(sr|sh|sth|(state|street) (trunk )?(highway|route|road))$/, "state"],
+  [/^(cr|cth|(county|co|parish) (trunk )?(highway|route|road|trunk)|county)$/, "county"],
+  [/^(fm|rm|(farm|ranch) to market|farm(?= road)|ranch(?= road))( road)?$/, "farm"],
+  [/^(highway|route)$/, null],
+];
+const HIGHWAY_WORDS = new Set(["highway", "route", "road", "state"]);
+/** After these words, a letter is the name of the street and not a directional: "Avenue N". */
+const LETTERED_STREET = /^(avenue|highway|route|cr|cth|(county|co) (road|highway|route|trunk))$/;
+
+function joinWithSpaces(tokens: Token[]): string {
+  return tokens.map((token) => token.word).join(" ");
+}
+
+/** Reads "US-89", "State Route 77", "AZ 77", "County Road K" and the like. */
+export function readHighway(tokens: Token[]): Pick<StreetName, "base" | "type"> | null {
+  const [first, ...middle] = tokens.slice(0, -1);
+  const identifier = tokens.at(-1);
+  if (!first || !identifier || identifier.isOrdinal) return null;
+  const isNumbered = /^\d+[a-z]?$/.test(identifier.word);
+  const isLettered = /^([a-z])\1?$/.test(identifier.text);
+  if (!isNumbered && !isLettered) return null;
+
+  const base = `highway${isNumbered ? identifier.word : identifier.text}`;
+  const networkText = joinWithSpaces([first, ...middle]);
+  const network = HIGHWAY_NETWORKS.find(([pattern]) => pattern.test(networkText));
+  if (network) return { base, type: network[1] };
+  const isStateHighway =
+    isNumbered &&
+    STATE_CODES.has(first.text) &&
+    middle.every((token) => HIGHWAY_WORDS.has(token.word));
+  return isStateHighway ? { base, type: "state" } : null;
+}
+
+function readBaseAndType(tokens: Token[]): Pick<StreetName, "base" | "baseTokens" | "type">[] {
+  const highway = readHighway(tokens);
+  if (highway) return [{ ...highway, baseTokens: tokens }];
+  const whole = { base: joinWords(tokens), baseTokens: tokens, type: null };
+  const type = tokens.at(-1)?.word ?? "";
+  if (tokens.length < 2 || !SUFFIXES.has(type)) return [whole];
+  const baseTokens = tokens.slice(0, -1);
+  const divided = { base: joinWords(baseTokens), baseTokens, type };
+  return COMMON_SUFFIXES.has(type) ? [divided] : [divided, whole];
+}
+
+function isDirectional(token: Token | undefined): token is Token {
+  return token !== undefined && DIRECTIONALS.has(token.word);
+}
+
+/** Lists every way to divide `tokens`. The most divided, and most likely, comes first. */
+export function listStreetNames(tokens: Token[]): StreetName[] {
+  const names: StreetName[] = [];
+  const last = tokens.at(-1);
+  const isLettered =
+    last?.text.length === 1 && LETTERED_STREET.test(joinWithSpaces(tokens.slice(0, -1)));
+  const postdirectionals = isDirectional(last) && !isLettered ? [last.word, null] : [null];
+  for (const postdirectional of postdirectionals) {
+    const rest = postdirectional ? tokens.slice(0, -1) : tokens;
+    // In "North St" and "E St NW", the directional is the name.
+    const isNamedAfterDirection = rest.length === 2 && COMMON_SUFFIXES.has(rest[1]?.word ?? "");
+    const first = rest[0];
+    const predirectionals =
+      isDirectional(first) && !isNamedAfterDirection ? [first.word, null] : [null];
+    for (const predirectional of predirectionals) {
+      const core = predirectional ? rest.slice(1) : rest;
+      if (core.length === 0) continue;
+      for (const parts of readBaseAndType(core)) {
+        names.push({ predirectional, ...parts, postdirectional });
+      }
+    }
+  }
+  return names;
+}
+
+/** The divisions under which a street is indexed. In source data, directionals are taken as such. */
+export function listIndexedStreetNames(tokens: Token[]): StreetName[] {
+  const names = listStreetNames(tokens);
+  return names.filter(
+    (name) =>
+      name.predirectional === names[0]?.predirectional &&
+      name.postdirectional === names[0].postdirectional,
+  );
+}
+
+/** Equal for two spellings of the same street name. */
+export function getStreetKey(name: StreetName): string {
+  return [name.predirectional, name.base, name.type, name.postdirectional].join("|");
+}
