@@ -1,0 +1,1 @@
+export { IrsRatesScreen as default } from "../../src/screens/settings/IrsRatesScreen";
