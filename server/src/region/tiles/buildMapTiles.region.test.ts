@@ -1,4 +1,4 @@
-import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import { mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -36,6 +36,15 @@ test("drops residential streets to fit a smaller budget", async () => {
   expect(result.sizeBytes).toBeLessThanOrEqual(10_000);
   expect(await readDowntownTile()).toContain("Main St");
   expect(await readDowntownTile()).not.toContain("Alder St");
+});
+
+test("skips a way whose nodes were clipped from the extract", async () => {
+  const clippedFile = path.join(outputDirectory, "clipped.osm");
+  await writeFile(clippedFile, (await readFile(osmFile, "utf8")).replace(/<node id="1" .*\n/, ""));
+
+  await buildMapTiles({ osmFile: clippedFile, outputDirectory });
+
+  expect(await readDowntownTile()).toContain("Alder St");
 });
 
 test("rejects a budget that no level fits, and leaves no file", async () => {

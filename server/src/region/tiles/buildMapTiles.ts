@@ -1,9 +1,9 @@
-import { execFile } from "node:child_process";
+import type { ExecFileException } from "node:child_process";
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { promisify } from "node:util";
 
 import mapTiles from "../../../../contract/mapTiles.json";
+import { runProgram } from "../runProgram";
 import { type BoundingBox, createTileArchive, type Tile } from "./createTileArchive";
 import { createTilemakerConfig, DETAIL_LEVELS, type DetailLevel } from "./detailLevels";
 
@@ -23,17 +23,40 @@ export interface MapTilesResult {
 /** Above this input size, tilemaker keeps nodes and ways on disk instead of in memory. */
 const IN_MEMORY_LIMIT_BYTES = 200_000_000;
 
-async function runProgram(program: string, args: string[], env = {}): Promise<string> {
-  const options = { env: { ...process.env, ...env }, maxBuffer: Infinity };
-  return (await promisify(execFile)(program, args, options)).stdout;
-}
-
 /** Returns null if `pbfFile` has no nodes. */
 async function readBoundingBox(pbfFile: string): Promise<BoundingBox | null> {
   const { data } = JSON.parse(await runProgram("osmium", ["fileinfo", "-e", "-j", pbfFile])) as {
     data: { bbox: BoundingBox; count: { nodes: number } };
   };
   return data.count.nodes > 0 ? data.bbox : null;
+}
+
+/**
+ * A clipped extract has ways whose nodes lie beyond its border, and tilemaker 2.2 aborts on them
+ * even with --skip-integrity. Returns the path of a file without those ways.
+ */
+async function removeIncompleteWays(pbfFile: string): Promise<string> {
+  const report = await runProgram("osmium", ["check-refs", "--show-ids", pbfFile]).catch(
+    (error: Error) => {
+      // Exit status 1 with output means that references are missing.
+      const { code, stdout } = error.cause as ExecFileException;
+      if (code !== 1 || !stdout) throw error;
+      return stdout;
+    },
+  );
+  const wayIds = report.match(/w\d+/g);
+  if (!wayIds) return pbfFile;
+
+  const idFile = `${pbfFile}.ids`;
+  const completeFile = `${pbfFile}.complete.osm.pbf`;
+  await writeFile(idFile, wayIds.join("\n"));
+  await runProgram("osmium", [
+    "removeid",
+    `--id-file=${idFile}`,
+    `--output=${completeFile}`,
+    pbfFile,
+  ]);
+  return completeFile;
 }
 
 async function readTiles(tileDirectory: string): Promise<Tile[]> {
@@ -64,8 +87,6 @@ async function renderArchive(pbfFile: string, maxZoom: number): Promise<Buffer |
       `--config=${configFile}`,
       `--process=${path.join(__dirname, "profile.lua")}`,
       `--bbox=${bounds.join()}`,
-      // An extract cuts the ways and relations that cross its border.
-      "--skip-integrity",
       ...(isLarge ? [`--store=${pbfFile}.store`] : []),
     ],
     { TILE_MAX_ZOOM: String(maxZoom) },
@@ -96,7 +117,7 @@ export async function buildMapTiles({
       inputFile = pbfFile;
       if ((await stat(pbfFile)).size * minSizeRatio > sizeBudgetBytes) continue;
 
-      const archive = await renderArchive(pbfFile, maxZoom);
+      const archive = await renderArchive(await removeIncompleteWays(pbfFile), maxZoom);
       if (!archive || archive.length > sizeBudgetBytes) continue;
       const archiveFile = path.join(workDirectory, mapTiles.fileName);
       await writeFile(archiveFile, archive);
