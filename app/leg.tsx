@@ -1,0 +1,1 @@
+export { LegRouteScreen as default } from "../src/screens/legRoute/LegRouteScreen";

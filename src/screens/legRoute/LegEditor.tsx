@@ -1,0 +1,99 @@
+import { router } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
+import { useEffect } from "react";
+import { View } from "react-native";
+
+import { DiscardGuard } from "../../components/DiscardGuard";
+import { TagToggle } from "../../components/TagToggle";
+import { Banner, Button, navigateBack, Screen, Text, TextField } from "../../components/ui";
+import type { Day } from "../../domain/day";
+import type { Leg } from "../../domain/leg";
+import { isVehicleEditable } from "../../domain/profile";
+import { useProfile } from "../../store/ledgerHooks";
+import { useAllowances } from "../../store/useAllowances";
+import { LegMap } from "./LegMap";
+import { LegStatusNotice } from "./LegStatusNotice";
+import { LegSummary } from "./LegSummary";
+import { ManualMilesField } from "./ManualMilesField";
+import { PurposeField } from "./PurposeField";
+import { RouteList } from "./RouteList";
+import { useFieldScrolling } from "./useFieldScrolling";
+import { useLegForm } from "./useLegForm";
+
+interface LegEditorProps {
+  day: Day;
+  leg: Leg;
+  startsManual: boolean;
+}
+
+export function LegEditor({ day, leg, startsManual }: LegEditorProps) {
+  const allowances = useAllowances();
+  const vehicle = useProfile().vehicles.find(({ id }) => id === day.vehicleId);
+  const isEditable = vehicle !== undefined && isVehicleEditable(vehicle, allowances);
+  const form = useLegForm(leg, startsManual);
+  const { scrollViewRef, scrollToField, getSectionProps } = useFieldScrolling();
+  const sectionProps = { leg, form, isEditable };
+
+  // In an effect, so that DiscardGuard has seen the save before the screen closes.
+  useEffect(() => {
+    if (form.isSaved) navigateBack();
+  }, [form.isSaved]);
+
+  return (
+    <Screen
+      title={`${leg.from.label} → ${leg.to.label}`}
+      scrollViewRef={scrollViewRef}
+      footer={
+        <>
+          <LegSummary day={day} leg={leg} form={form} />
+          {isEditable && <Button label="Save" onPress={() => scrollToField(form.save())} />}
+        </>
+      }
+    >
+      {!isEditable && (
+        <Banner
+          icon={Lock}
+          title="This vehicle is read-only"
+          message="Subscribe, or make it your default vehicle, to change this leg."
+          action={{ label: "See subscription", onPress: () => router.push("/subscription") }}
+        />
+      )}
+      <LegMap {...sectionProps} />
+      <LegStatusNotice {...sectionProps} />
+      <RouteList {...sectionProps} />
+      {(isEditable || form.isManual) && (
+        <View {...getSectionProps("miles")}>
+          <ManualMilesField {...sectionProps} />
+        </View>
+      )}
+      <TagToggle
+        label="Business or personal"
+        value={leg.tag}
+        onChange={form.selectTag}
+        isDisabled={!isEditable}
+      />
+      {leg.isCommute && (
+        <Text variant="caption" tone="secondary" className="px-1 pb-1">
+          Marked as commuting. Driving between home and work is generally not deductible.
+        </Text>
+      )}
+      <View className="gap-2" {...getSectionProps("note")}>
+        <PurposeField {...sectionProps} />
+      </View>
+      {(leg.tag === "business" || form.isEdited("tolls")) && (
+        <View className="pt-2" {...getSectionProps("tolls")}>
+          <TextField
+            label="Parking and tolls"
+            prefix="$"
+            placeholder="0.00"
+            hint="Deductible on a business leg, on top of the mileage."
+            inputMode="decimal"
+            editable={isEditable}
+            {...form.getFieldProps("tolls")}
+          />
+        </View>
+      )}
+      <DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from "react";
+
+import { useSaveAction } from "../../components/useSaveAction";
+import type { LegEdit } from "../../domain/edits/legEdits";
+import type { Leg } from "../../domain/leg";
+import type { Tag } from "../../domain/records/month";
+import { useAdapters } from "../../platform/AdaptersContext";
+import { useServices } from "../../store/ServicesContext";
+import { type FieldName, getStoredTexts, type LegDraft, parseLegDraft } from "./legDraft";
+
+export type LegForm = ReturnType<typeof useLegForm>;
+
+/** A tapped choice is stored at once. Typed text is stored by `save`. */
+export function useLegForm(leg: Leg, startsManual: boolean) {
+  const { legs } = useServices();
+  const { haptics } = useAdapters();
+  const runSaveAction = useSaveAction();
+  const [draft, setDraft] = useState<LegDraft>({});
+  const [isManualRequested, setIsManualRequested] = useState(startsManual);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+
+  const texts = { ...getStoredTexts(leg), ...draft };
+  const isManualOpen = isManualRequested || leg.routeSource === "manual";
+  const { edit, errors, hasChanges } = parseLegDraft(leg, {
+    ...draft,
+    miles: isManualOpen ? draft.miles : undefined,
+  });
+  const isManual = leg.routeSource === "manual" || (isManualOpen && texts.miles.trim() !== "");
+
+  function applyChoice(choose: () => Promise<void>, onStored?: () => void) {
+    haptics.playFeedback("selection");
+    void runSaveAction(() => choose().then(onStored));
+  }
+
+  function applyEdit(choice: LegEdit, onStored?: () => void) {
+    applyChoice(() => legs.edit(leg, choice), onStored);
+  }
+
+  const closeManual = () => setIsManualRequested(false);
+
+  return {
+    isManual,
+    isManualOpen,
+    isManualRequested,
+    isSaved,
+    hasUnsavedInput: hasChanges && !isSaved,
+    distanceTenths: edit.route?.manualTenths ?? leg.distanceTenths,
+    selectedRouteIndex: isManual || leg.status !== "ready" ? null : leg.routeIndex,
+    isEdited: (name: FieldName) => draft[name] !== undefined,
+    getFieldProps: (name: FieldName) => ({
+      value: texts[name],
+      error: showsErrors ? errors[name] : undefined,
+      onChangeText: (text: string) => setDraft((current) => ({ ...current, [name]: text })),
+    }),
+    openManual: () => setIsManualRequested(true),
+    selectRoute: (routeIndex: number) => applyEdit({ route: { routeIndex } }, closeManual),
+    selectTag: (tag: Tag) => applyEdit({ tag }),
+    selectPurpose: (note: string) =>
+      applyEdit({ note }, () => setDraft(({ note: _replaced, ...others }) => others)),
+    reuseRoute: (earlierLeg: Leg) =>
+      applyChoice(() => legs.reuseRoute(leg, earlierLeg), closeManual),
+    retry: () => applyChoice(() => legs.retry(leg)),
+
+    /** Returns the first invalid field, in which case nothing is stored. */
+    save(): FieldName | undefined {
+      const invalidField = (["miles", "note", "tolls"] as const).find((name) => errors[name]);
+      if (invalidField) {
+        haptics.playFeedback("error");
+        setShowsErrors(true);
+        return invalidField;
+      }
+      void runSaveAction(async () => {
+        if (hasChanges) await legs.edit(leg, edit);
+        haptics.playFeedback("success");
+        setIsSaved(true);
+      });
+    },
+  };
+}
