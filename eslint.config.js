@@ -7,7 +7,7 @@ const APP_FILES = ["index.ts", "{app,contract,modules,src}/**/*.{ts,tsx}"];
 
 /** From the top down. A layer imports only itself and the layers below it. */
 const LAYERS = [
-  ["index.ts", "app", "src/createApp.tsx"],
+  ["index.ts", "app", "src/createApp.tsx", "src/AppProviders.tsx"],
   ["src/screens"],
   ["src/components"],
   ["src/store", "src/services"],

@@ -1,8 +1,10 @@
+import type { Services } from "../src/services/createServices";
 import type { DevAdapters } from "./createDevAdapters";
 
 /** What the dev panel's sections and the browser tests control. */
 export interface DevSession {
   adapters: DevAdapters;
+  services: Services;
 }
 
 declare global {

@@ -9,11 +9,13 @@ import { lazy, Suspense } from "react";
 import { createApp } from "../src/createApp";
 import { createDevAdapters } from "./createDevAdapters";
 import { DevPanel } from "./panel/DevPanel";
+import { prepareDevice } from "./prepareDevice";
 
 const DevApp = lazy(async () => {
   const adapters = createDevAdapters();
-  const { App } = createApp(adapters);
-  globalThis.dev = { adapters };
+  await prepareDevice(adapters);
+  const { App, services } = createApp(adapters);
+  globalThis.dev = { adapters, services };
 
   return {
     default: () => (

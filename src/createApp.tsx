@@ -1,18 +1,22 @@
 import { ExpoRoot } from "expo-router";
 
+import { AppProviders } from "./AppProviders";
 import type { Adapters } from "./platform/adapters";
-import { AdaptersContext } from "./platform/AdaptersContext";
+import { createServices } from "./services/createServices";
 
 const routeContext = require.context("../app", true, /\.tsx?$/);
 
+/** Creates the root component, and the services that it shares with background tasks. */
 export function createApp(adapters: Adapters) {
+  const services = createServices(adapters);
+
   function App() {
     return (
-      <AdaptersContext value={adapters}>
+      <AppProviders services={services}>
         <ExpoRoot context={routeContext} />
-      </AdaptersContext>
+      </AppProviders>
     );
   }
 
-  return { App };
+  return { App, services };
 }

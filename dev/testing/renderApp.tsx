@@ -1,25 +1,27 @@
-import { cleanupAsync } from "@testing-library/react-native";
+import { act, cleanupAsync } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
-import { AdaptersContext } from "../../src/platform/AdaptersContext";
-import type { FakeAdapters } from "../createFakeAdapters";
-import { createTestFakes, getTestApi } from "./createTestFakes";
+import { AppProviders } from "../../src/AppProviders";
+import { type LaunchOptions, prepareLaunch, waitUntilLoaded } from "./prepareLaunch";
 
-export interface RenderAppOptions {
-  fakes?: FakeAdapters;
+export interface RenderAppOptions extends LaunchOptions {
   initialUrl?: string;
 }
 
 /** Renders the whole app with fakes and the stand-in API, in place of any app rendered before. */
 export async function renderApp({ initialUrl = "/", ...options }: RenderAppOptions = {}) {
   await cleanupAsync();
-  const fakes = options.fakes ?? (await createTestFakes());
-  const { controls: api } = await getTestApi();
+  const launch = await prepareLaunch(options);
+  // Responses arrive whenever the network delivers them, so React schedules its own updates, as it
+  // does on the phone. Tests wait for the result with findBy and waitFor.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
-  const view = renderRouter("./app", {
+  const { getPathname } = renderRouter("./app", {
     initialUrl,
-    wrapper: ({ children }) => <AdaptersContext value={fakes}>{children}</AdaptersContext>,
+    wrapper: ({ children }) => <AppProviders services={launch.services}>{children}</AppProviders>,
   });
+  // renderRouter turns on fake timers, which would stall real HTTP requests.
   jest.useRealTimers();
-  return { fakes, api, getPathname: view.getPathname };
+  await act(() => waitUntilLoaded(launch.services));
+  return { ...launch, getPathname };
 }
