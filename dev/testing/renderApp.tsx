@@ -18,10 +18,12 @@ export async function renderApp({ initialUrl = "/", ...options }: RenderAppOptio
 
   const { getPathname } = renderRouter("./app", {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders services={launch.services}>{children}</AppProviders>,
+    wrapper: ({ children }) => {
+      // renderRouter turns on fake timers. They must be off again before any route loads or renders.
+      jest.useRealTimers();
+      return <AppProviders services={launch.services}>{children}</AppProviders>;
+    },
   });
-  // renderRouter turns on fake timers, which would stall real HTTP requests.
-  jest.useRealTimers();
   await act(() => waitUntilLoaded(launch.services));
   return { ...launch, getPathname };
 }
