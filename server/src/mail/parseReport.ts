@@ -25,7 +25,7 @@ function createDecimalSchema(decimalCount: number) {
   const pattern = new RegExp(`^\\d{1,6}(\\.\\d{1,${decimalCount}})?$`);
   return z
     .string()
-    .regex(pattern, `must be a number with at most ${decimalCount} decimals`)
+    .regex(pattern, `must be a number such as ${(1).toFixed(decimalCount)}`)
     .transform((text) => Math.round(Number(text) * 10 ** decimalCount));
 }
 

@@ -19,7 +19,7 @@ const ROADS = [
   [street("West Approach"), [-1, 0], [0, 0]],
   [street("East Approach"), [10, 0], [11, 0]],
   [street("Mill Road"), [0, 0], [3, 0], [7, 0], [10, 0]],
-  [street("North Road", { maxspeed: "55" }), [0, 0], [0, 0.5], [3, 0.5], [7, 0.5], [10, 0.5], [10, 0]],
+  [street("Ridge Road", { maxspeed: "55" }), [0, 0], [0, 0.5], [3, 0.5], [7, 0.5], [10, 0.5], [10, 0]],
   [{ highway: "motorway", oneway: "no", maxspeed: "65", ref: "I 70" }, [0, 0], [0, -1], [3, -1], [7, -1], [10, -1], [10, 0]],
   [street("Frontage Road"), [3, 0], [3, -0.8]],
   [street("Loop Street", { oneway: "yes" }), [11, 0], [12, 0], [12, 1], [11, 1], [11, 0]],
@@ -49,8 +49,8 @@ const getKilometres = (route) => Math.round(route.distanceM / 100) / 10;
 test("returns three alternatives, shortest first, each with its main road", async () => {
   const routes = routesResponseSchema.parse(await findRoutes([-0.5, 0], [10.5, 0]));
   expect(routes.map((route) => [getKilometres(route), route.mainRoadName])).toEqual([
-    [11, "Mill Road"],
-    [12, "North Road"],
+    [11, "Mill Rd"],
+    [12, "Ridge Rd"],
     [13, "I-70"],
   ]);
 });
@@ -90,7 +90,7 @@ test("leaves a ferry crossing out of the distance", async () => {
 
 test("measures and names a route of 1,000 km", async () => {
   const [route] = await findRoutes([12.2, 1], [1011.8, 1]);
-  expect([Math.round(route.distanceM / 10_000), route.mainRoadName]).toEqual([100, "Prairie Road"]);
+  expect([Math.round(route.distanceM / 10_000), route.mainRoadName]).toEqual([100, "Prairie Rd"]);
 });
 
 test("returns one route of 0 m from a point to itself", async () => {

@@ -31,6 +31,7 @@ test("does not name an alternative after a short side street", () => {
 test.each([
   ["I 10 West/Maricopa Freeway", "I-10"],
   ["I 10 Business/Broadway", "Broadway"],
+  ["AZ 210/East Aviation Parkway", "E Aviation Pkwy"],
   ["US 56", "US 56"],
   ["", null],
 ])("calls the road %j %j", (names, expectedName) => {

@@ -1,6 +1,7 @@
 import { encode } from "@mapbox/polyline";
 
 import type { Route } from "../../../contract/api";
+import { formatStreetName } from "../region/addresses/formatNames";
 import type { Edge } from "./traceEdges";
 
 /** A road names a route in place of its longest one only if it covers this share of the route. */
@@ -29,7 +30,7 @@ export function describeRoutes(routes: TracedRoute[]): Route[] {
         distanceM: Math.round(distanceM),
         durationS: Math.round(durationS),
         polyline: encode(points),
-        mainRoadName,
+        mainRoadName: mainRoadName && abbreviateRoadName(mainRoadName),
       };
     });
 }
@@ -51,7 +52,7 @@ function sumLengthsKm(edges: Edge[]): number {
 function selectMainRoadName(edges: Edge[], usedRoadNames: Set<string | null>): string | null {
   const lengthsByName = new Map<string, number>();
   for (const edge of edges) {
-    const name = getRoadName(edge);
+    const name = selectRoadName(edge);
     if (name) lengthsByName.set(name, (lengthsByName.get(name) ?? 0) + edge.length);
   }
 
@@ -64,8 +65,13 @@ function selectMainRoadName(edges: Edge[], usedRoadNames: Set<string | null>): s
 }
 
 /** Drivers know an interstate by its number (`I-10`), and any other road by its name. */
-function getRoadName({ names = [] }: Edge): string | undefined {
+function selectRoadName({ names = [] }: Edge): string | undefined {
   const interstateNumber = names.map((name) => INTERSTATE_PATTERN.exec(name)?.[1]).find(Boolean);
   if (interstateNumber) return `I-${interstateNumber}`;
   return names.find((name) => !ROUTE_NUMBER_PATTERN.test(name)) ?? names[0];
+}
+
+/** "East Grant Road" becomes "E Grant Rd", as in an address. */
+function abbreviateRoadName(name: string): string {
+  return ROUTE_NUMBER_PATTERN.test(name) ? name : formatStreetName(name);
 }
