@@ -7,6 +7,7 @@ import { registerRootComponent } from "expo";
 import { lazy, Suspense } from "react";
 
 import { createApp } from "../src/createApp";
+import { defineBackgroundTasks } from "../src/services/defineBackgroundTasks";
 import { createDevAdapters } from "./createDevAdapters";
 import { DevPanel } from "./panel/DevPanel";
 import { prepareDevice } from "./prepareDevice";
@@ -15,6 +16,7 @@ const DevApp = lazy(async () => {
   const adapters = createDevAdapters();
   await prepareDevice(adapters);
   const { App, services } = createApp(adapters);
+  defineBackgroundTasks(services);
   globalThis.dev = { adapters, services };
 
   return {

@@ -4,16 +4,25 @@ import type { Coordinate } from "../../contract/api";
 import { MAX_REGION_COUNT, type Region } from "../../src/domain/reminders/regions";
 import type { Geofencing, LocationPermission, RegionEvent } from "../../src/platform/geofencing";
 
+/** Far from every sample place. */
+export const DISTANT_POSITION: Coordinate = { lat: 0, lon: 0 };
+
 /** Derives region events from `position`, as Core Location and expo-location do. */
 export class FakeGeofencing implements Geofencing {
   permission: LocationPermission = "denied";
   /** The user's answer to the next permission prompt. */
   promptAnswer: LocationPermission = "granted";
-  position: Coordinate | null = { lat: 0, lon: 0 };
+  position: Coordinate | null = DISTANT_POSITION;
   regions: readonly Region[] = [];
   private handleEvent: (event: RegionEvent) => Promise<void> = async () => {};
   private readonly reportedStates = new Map<string, boolean>();
   private readonly runningTasks = new Set<Promise<void>>();
+
+  /** A change in the system settings, which no later prompt overrides. */
+  setPermission(permission: LocationPermission): void {
+    this.permission = permission;
+    this.promptAnswer = permission;
+  }
 
   async getPermission(): Promise<LocationPermission> {
     return this.permission;

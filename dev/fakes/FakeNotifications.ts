@@ -13,6 +13,12 @@ export class FakeNotifications implements Notifications {
 
   constructor(private readonly clock: Clock) {}
 
+  /** A change in the system settings, which no later prompt overrides. */
+  setPermission(isPermitted: boolean): void {
+    this.isPermitted = isPermitted;
+    this.grantsPermission = isPermitted;
+  }
+
   async hasPermission(): Promise<boolean> {
     return this.isPermitted;
   }

@@ -1,4 +1,5 @@
 import { createServices, type Services } from "../../src/services/createServices";
+import { defineBackgroundTasks } from "../../src/services/defineBackgroundTasks";
 import type { FakeAdapters } from "../createFakeAdapters";
 import { loadScenario, type ScenarioName } from "../scenarios/loadScenario";
 import { createTestFakes, getTestApi } from "./createTestFakes";
@@ -15,6 +16,7 @@ export async function prepareLaunch(options: LaunchOptions) {
   const fakes = options.fakes ?? (await createTestFakes());
   if (options.scenario) await loadScenario(options.scenario, fakes);
   const services = createServices(fakes);
+  defineBackgroundTasks(services);
   // The cache's garbage collection timers would keep Jest from exiting.
   const defaults = services.queryClient.getDefaultOptions();
   services.queryClient.setDefaultOptions({

@@ -1,6 +1,6 @@
 import { format } from "date-fns";
 
-import { toCalendarDate, type IsoDate, type MonthKey } from "./dates";
+import { getMonthKey, getYear, toCalendarDate, type IsoDate, type MonthKey } from "./dates";
 
 function groupThousands(decimal: string): string {
   return decimal.replace(/\B(?=(\d{3})+\.)/g, ",");
@@ -59,4 +59,13 @@ export function formatMonth(month: MonthKey): string {
 /** `1 stop`, `1,200 stops` */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+}
+
+/** `Dec 6 – 12, 2026`, `Nov 29 – Dec 5, 2026`, `Dec 27, 2026 – Jan 2, 2027` */
+export function formatDateRange(startDate: IsoDate, endDate: IsoDate): string {
+  if (startDate === endDate) return formatDate(startDate);
+  const isSameYear = getYear(startDate) === getYear(endDate);
+  const isSameMonth = getMonthKey(startDate) === getMonthKey(endDate);
+  const start = formatDate(startDate, isSameYear ? "MMM d" : "MMM d, yyyy");
+  return `${start} – ${formatDate(endDate, isSameMonth ? "d, yyyy" : "MMM d, yyyy")}`;
 }

@@ -13,7 +13,12 @@ import { RateService } from "./ledger/RateService";
 import { StopService } from "./ledger/StopService";
 import { VehicleService } from "./ledger/VehicleService";
 import { LegResolver } from "./LegResolver";
+import { ArrivalService } from "./reminders/ArrivalService";
+import { ReminderService } from "./reminders/ReminderService";
+import { ReportDeliveryService } from "./reportDelivery/ReportDeliveryService";
+import { ReportSender } from "./reportDelivery/ReportSender";
 import { SubscriptionService } from "./subscription/SubscriptionService";
+import { WidgetService } from "./WidgetService";
 
 /** Constructs every service, without reading or starting anything. Screens and background tasks share the result. */
 export function createServices(adapters: Adapters) {
@@ -23,22 +28,35 @@ export function createServices(adapters: Adapters) {
   const subscription = new SubscriptionService(adapters);
   const legResolver = new LegResolver({ ...adapters, api, ledger });
   const dayEditor = new DayEditor(ledger, subscription);
+  const calendar = new CalendarService(adapters);
+  const places = new PlaceService(ledger, subscription, adapters);
+  const stops = new StopService(dayEditor);
 
   return {
     adapters,
     api,
+    arrivals: new ArrivalService({ ledger, stops, subscription }),
     bulkEdits: new BulkEditService(ledger),
-    calendar: new CalendarService(adapters),
+    calendar,
     days: new DayService(ledger, dayEditor),
     ledger,
     legResolver,
     legs: new LegService(ledger, dayEditor, legResolver),
-    places: new PlaceService(ledger, subscription, adapters),
+    places,
     queryClient,
     rates: new RateService(ledger, api, adapters.storage),
-    stops: new StopService(dayEditor),
+    reminders: new ReminderService({ ...adapters, ledger, places, subscription }),
+    reportDelivery: new ReportDeliveryService({
+      ...adapters,
+      ledger,
+      sender: new ReportSender({ api, ledger, legResolver }),
+      subscription,
+      syncLedger: async () => true,
+    }),
+    stops,
     subscription,
     vehicles: new VehicleService(ledger, subscription, adapters),
+    widget: new WidgetService({ ...adapters, calendar, ledger }),
   };
 }
 
@@ -58,6 +76,9 @@ export function startServices(services: Services): () => void {
     calendar.start(),
     subscription.start(),
     legResolver.start(),
+    services.reminders.start(),
+    services.reportDelivery.start(),
+    services.widget.start(),
     adapters.appLifecycle.subscribeToForeground(() => void loadServices(services)),
   ];
   void loadServices(services)

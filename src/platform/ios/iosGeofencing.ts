@@ -4,7 +4,6 @@ import * as TaskManager from "expo-task-manager";
 import type { Geofencing, LocationPermission } from "../geofencing";
 
 const TASK_NAME = "arrival-reminders";
-const MAX_POSITION_AGE_MS = 60_000;
 
 async function getPermission(): Promise<LocationPermission> {
   const { ios } = await Location.getForegroundPermissionsAsync();
@@ -24,9 +23,10 @@ export const iosGeofencing: Geofencing = {
 
   async getPosition() {
     try {
-      const { coords } =
-        (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-        (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+      // A cached position can already lie outside the boundary region that is centred on it.
+      const { coords } = await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+      });
       return { lat: coords.latitude, lon: coords.longitude };
     } catch {
       return null;

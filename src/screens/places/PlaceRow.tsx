@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { getPlaceIcon } from "../../components/getPlaceIcon";
 import { Badge, ListRow, RowGroup } from "../../components/ui";
 import type { Place } from "../../domain/profile";
+import { ReminderToggle } from "./ReminderToggle";
 
 /** One card per place. A control goes beside the row that opens the editor, never inside it. */
 export function PlaceRow({ place }: { place: Place }) {
@@ -16,6 +17,7 @@ export function PlaceRow({ place }: { place: Place }) {
         badge={place.defaultTag === "personal" && <Badge label="Personal" tone="personal" />}
         onPress={() => router.navigate({ pathname: "/place", params: { placeId: place.id } })}
       />
+      <ReminderToggle place={place} />
     </RowGroup>
   );
 }

@@ -13,6 +13,7 @@ import { useServices } from "../../store/ServicesContext";
 import { useAllowances } from "../../store/useAllowances";
 import { useSubscriptionGate } from "../../store/useSubscriptionGate";
 import { PlaceRow } from "./PlaceRow";
+import { ReminderBanner } from "./ReminderBanner";
 
 function comparePlaces(a: Place, b: Place): number {
   return Number(b.isHome) - Number(a.isHome) || a.name.localeCompare(b.name);
@@ -50,6 +51,7 @@ export function PlacesScreen() {
       isScrollable={false}
       footer={<Button label="Add a place" icon={Plus} onPress={addPlace} />}
     >
+      <ReminderBanner className="mx-4 mt-2" />
       <FlatList
         data={matchingPlaces}
         keyExtractor={(place) => place.id}

@@ -2,9 +2,11 @@ import { Drawer } from "expo-router/drawer";
 
 import { useThemeColors } from "../../theme/useThemeColors";
 import { DrawerMenu } from "./DrawerMenu";
+import { useNotificationTaps } from "./useNotificationTaps";
 
 export function DrawerLayout() {
   const colors = useThemeColors();
+  useNotificationTaps();
   return (
     <Drawer
       drawerContent={({ navigation }) => <DrawerMenu onClose={() => navigation.closeDrawer()} />}

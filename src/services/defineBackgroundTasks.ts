@@ -1,0 +1,17 @@
+import { loadServices, type Services } from "./createServices";
+
+/** Must be called while the entry module is evaluated: iOS can launch the app only to run a task. */
+export function defineBackgroundTasks(services: Services): void {
+  const { adapters, reminders, reportDelivery, subscription, widget } = services;
+
+  adapters.geofencing.defineTask((event) =>
+    reminders.handleRegionEvent(event, loadServices(services)),
+  );
+
+  adapters.backgroundTask.defineTask(async () => {
+    await loadServices(services);
+    await subscription.refresh();
+    await reportDelivery.sendDueReports();
+    await widget.refresh();
+  });
+}

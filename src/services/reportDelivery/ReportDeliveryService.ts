@@ -1,0 +1,284 @@
+import { Mutex } from "async-mutex";
+import { createStore } from "zustand/vanilla";
+
+import { getToday, shiftDate } from "../../domain/dates";
+import type { Period } from "../../domain/periods";
+import { deriveId } from "../../domain/records/ids";
+import type { ReportSchedule } from "../../domain/records/profile";
+import {
+  containsPeriod,
+  getReportStatus,
+  mergePeriods,
+  needsAttention,
+  planScheduledReport,
+  SCHEDULED_REPORT_ID,
+  type DeliveryError,
+  type OutboxReport,
+} from "../../domain/schedule/outbox";
+import { getDuePeriod, getNextSend, type LastSend } from "../../domain/schedule/sendTimes";
+import type { Adapters } from "../../platform/adapters";
+import type { Ledger } from "../ledger/Ledger";
+import type { SubscriptionService } from "../subscription/SubscriptionService";
+import { Outbox } from "./Outbox";
+import type { ReportSender } from "./ReportSender";
+
+/** How long after its end a sent period is checked for edits: past the next year's filing date. */
+const SENT_REPORT_RETENTION_DAYS = 480;
+
+export type ScheduleSettings = Pick<
+  ReportSchedule,
+  "enabled" | "frequency" | "recipients" | "weekday" | "dayOfMonth" | "hour"
+>;
+
+interface DeliveryStatus {
+  sendingReportId: string | null;
+  /** A report that has failed, or has been queued for 24 hours. */
+  overdueReport: OutboxReport | undefined;
+  hasNotificationPermission: boolean;
+}
+
+interface Dependencies extends Pick<
+  Adapters,
+  "appLifecycle" | "backgroundTask" | "clock" | "network" | "notifications" | "storage"
+> {
+  ledger: Ledger;
+  sender: ReportSender;
+  subscription: SubscriptionService;
+  /** Fetches other devices' changes. Resolves to false while this device holds only part of the log. */
+  syncLedger: () => Promise<boolean>;
+}
+
+/** Sends scheduled and requested reports through one stored outbox, one operation at a time. */
+export class ReportDeliveryService {
+  readonly store = createStore<DeliveryStatus>(() => ({
+    sendingReportId: null,
+    overdueReport: undefined,
+    hasNotificationPermission: true,
+  }));
+  readonly outbox: Outbox;
+  private readonly lock = new Mutex();
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.outbox = new Outbox(dependencies);
+  }
+
+  /** Sends at launch, on foreground, on reconnection and after a change. Returns the function that stops it. */
+  start(): () => void {
+    const { appLifecycle, ledger, network, subscription } = this.dependencies;
+    const send = () => void this.sendDueReports();
+    const subscriptions = [
+      ledger.store.subscribe(({ status, profile }, previous) => {
+        if (
+          status !== previous.status ||
+          profile.reportSchedule !== previous.profile.reportSchedule ||
+          profile.sentPeriod !== previous.profile.sentPeriod
+        )
+          send();
+      }),
+      subscription.store.subscribe(({ allowances }, previous) => {
+        if (allowances !== previous.allowances) send();
+      }),
+      network.subscribe((isConnected) => {
+        if (isConnected) send();
+      }),
+      appLifecycle.subscribeToForeground(send),
+    ];
+    send();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Attempts the period that is due, if any, and every queued report. Never rejects. */
+  async sendDueReports(): Promise<void> {
+    if (this.dependencies.ledger.store.getState().status !== "ready") return;
+    await this.runOperation(async () => {
+      await this.queueScheduledReport(null);
+      for (const report of this.outbox.store.getState().outbox) {
+        if (getReportStatus(report) === "queued") await this.attemptReport(report.id);
+      }
+    }).catch(() => {
+      // Storage failed, as on a locked phone. The next trigger tries again.
+    });
+  }
+
+  async saveSchedule(settings: ScheduleSettings): Promise<void> {
+    const { clock, ledger, notifications } = this.dependencies;
+    if (settings.enabled) await notifications.requestPermission();
+    await ledger.updateProfile(({ reportSchedule }) => {
+      const enabledAt = reportSchedule?.enabled ? reportSchedule.enabledAt : clock.getTimestamp();
+      return { reportSchedules: [{ ...settings, id: "reportSchedule", enabledAt }] };
+    });
+  }
+
+  /** "Email now". Resolves to null when the mail was accepted. A rejected report does not stay in the outbox. */
+  sendReport(
+    request: Pick<OutboxReport, "period" | "vehicleId" | "recipients">,
+  ): Promise<DeliveryError | null> {
+    return this.runOperation(async () => {
+      const id = deriveId(JSON.stringify(request));
+      const queuedAt = this.dependencies.clock.getTimestamp();
+      await this.outbox.put(
+        { ...request, id, isResend: false, queuedAt, lastError: null },
+        { lastRecipients: request.recipients },
+      );
+      const lastError = await this.attemptReport(id);
+      if (getReportStatus({ lastError }) === "failed") await this.outbox.remove(id);
+      return lastError;
+    });
+  }
+
+  /** Sends `period` to the schedule's recipients. Resolves to null when the mail was accepted. */
+  sendScheduledReport(period: Period): Promise<DeliveryError | null> {
+    return this.runOperation(async () => {
+      await this.queueScheduledReport(period);
+      return this.attemptReport(SCHEDULED_REPORT_ID);
+    });
+  }
+
+  /** Resolves to null when the mail was accepted. */
+  retryReport(id: string): Promise<DeliveryError | null> {
+    return this.runOperation(() => this.attemptReport(id));
+  }
+
+  discardReport(id: string): Promise<void> {
+    return this.runOperation(() => this.outbox.remove(id));
+  }
+
+  /** The shortest period that contains every recent mail whose CSV would differ now. */
+  async findEditedPeriod(): Promise<Period | null> {
+    let editedPeriod: Period | null = null;
+    for (const { period, csvHash } of this.outbox.store.getState().sentReports) {
+      const currentHash = await this.dependencies.sender.getCsvHash(period);
+      if (currentHash !== null && currentHash !== csvHash)
+        editedPeriod = mergePeriods(editedPeriod ?? period, period);
+    }
+    return editedPeriod;
+  }
+
+  clearDeviceState(): Promise<void> {
+    return this.lock.runExclusive(async () => {
+      await this.outbox.clear();
+      await this.dependencies.backgroundTask.setEnabled(false);
+      this.store.setState({ overdueReport: undefined });
+    });
+  }
+
+  private runOperation<T>(operation: () => Promise<T>): Promise<T> {
+    return this.lock.runExclusive(async () => {
+      await this.outbox.load();
+      const result = await operation();
+      await this.publishState().catch(() => {
+        // The operation took effect, and the next one publishes the same state again.
+      });
+      return result;
+    });
+  }
+
+  /** Null when the schedule is off, or paused by a lapse. */
+  private getActiveSchedule(): ReportSchedule | null {
+    const { ledger, subscription } = this.dependencies;
+    const { reportSchedule } = ledger.store.getState().profile;
+    return reportSchedule?.enabled && subscription.getAllowances().canSchedule
+      ? reportSchedule
+      : null;
+  }
+
+  /** The later of this device's record and the synced one. */
+  private getLastSend(): LastSend | null {
+    const local = this.outbox.store.getState().lastSend;
+    const synced = this.dependencies.ledger.store.getState().profile.sentPeriod;
+    if (local === null || synced === null) return local ?? synced;
+    const isLocalLater =
+      local.lastSentPeriodEnd === synced.lastSentPeriodEnd
+        ? local.lastSentAt > synced.lastSentAt
+        : local.lastSentPeriodEnd > synced.lastSentPeriodEnd;
+    return isLocalLater ? local : synced;
+  }
+
+  private async queueScheduledReport(requestedPeriod: Period | null): Promise<void> {
+    const { clock } = this.dependencies;
+    const [schedule, lastSend, timestamp] = [
+      this.getActiveSchedule(),
+      this.getLastSend(),
+      clock.getTimestamp(),
+    ];
+    const current = this.outbox.find(SCHEDULED_REPORT_ID);
+    const planned = schedule
+      ? planScheduledReport({
+          current,
+          period: requestedPeriod ?? getDuePeriod(schedule, lastSend, timestamp, clock),
+          recipients: schedule.recipients,
+          lastSend,
+          timestamp,
+        })
+      : undefined;
+    if (planned === current) return;
+    await (planned ? this.outbox.put(planned) : this.outbox.remove(SCHEDULED_REPORT_ID));
+  }
+
+  private async attemptReport(id: string): Promise<DeliveryError | null> {
+    const { sender, syncLedger } = this.dependencies;
+    this.store.setState({ sendingReportId: id });
+    try {
+      const isLedgerComplete = await syncLedger();
+      // The sync may have shown that another device has sent this period.
+      if (id === SCHEDULED_REPORT_ID) await this.queueScheduledReport(null);
+      const report = this.outbox.find(id);
+      if (!report) return null;
+
+      const result = isLedgerComplete
+        ? await sender.send(report)
+        : ({ ok: false, error: "syncIncomplete" } as const);
+      if (!result.ok) {
+        await this.outbox.put({ ...report, lastError: result.error });
+        return result.error;
+      }
+      await (id === SCHEDULED_REPORT_ID
+        ? this.recordScheduledSend(report.period, result.csvHash)
+        : this.outbox.remove(id));
+      return null;
+    } finally {
+      this.store.setState({ sendingReportId: null });
+    }
+  }
+
+  private async recordScheduledSend(period: Period, csvHash: string): Promise<void> {
+    const { clock } = this.dependencies;
+    const oldestRetainedDate = shiftDate(getToday(clock), -SENT_REPORT_RETENTION_DAYS);
+    const earlierReports = this.outbox.store
+      .getState()
+      .sentReports.filter(
+        (sent) => sent.period.endDate >= oldestRetainedDate && !containsPeriod(period, sent.period),
+      );
+    const previousEnd = this.getLastSend()?.lastSentPeriodEnd ?? period.endDate;
+    await this.outbox.remove(SCHEDULED_REPORT_ID, {
+      sentReports: [...earlierReports, { period, csvHash }],
+      lastSend: {
+        lastSentPeriodEnd: previousEnd > period.endDate ? previousEnd : period.endDate,
+        lastSentAt: clock.getTimestamp(),
+      },
+    });
+    await this.outbox.setNextSendTime(null);
+  }
+
+  /** Brings the screens, the system and the synced record up to date with the outbox. */
+  private async publishState(): Promise<void> {
+    const { backgroundTask, clock, ledger, notifications } = this.dependencies;
+    const [schedule, lastSend, timestamp] = [
+      this.getActiveSchedule(),
+      this.getLastSend(),
+      clock.getTimestamp(),
+    ];
+    const { outbox, lastSend: localLastSend } = this.outbox.store.getState();
+    this.store.setState({
+      overdueReport: outbox.find((report) => needsAttention(report, timestamp)),
+      hasNotificationPermission: await notifications.hasPermission(),
+    });
+    await this.outbox.setNextSendTime(
+      schedule && getNextSend(schedule, lastSend, timestamp, clock).sendAt,
+    );
+    await backgroundTask.setEnabled(schedule !== null || outbox.length > 0);
+    if (localLastSend !== null && lastSend === localLastSend) {
+      await ledger.updateProfile(() => ({ sentPeriods: [{ id: "sentPeriod", ...localLastSend }] }));
+    }
+  }
+}
