@@ -13,7 +13,8 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<TextFile["mimeType"], string> = {
 export const iosFiles: Files = {
   async shareTextFile({ name, mimeType, text }) {
     const file = new File(getExportDirectory(), name);
-    file.write(text);
+    // As bytes, because Foundation's string conversions can drop a leading byte-order mark.
+    file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, { UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
   },
 
