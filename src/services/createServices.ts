@@ -2,7 +2,9 @@ import { QueryClient } from "@tanstack/react-query";
 
 import type { Adapters } from "../platform/adapters";
 import { ApiClient } from "./api/ApiClient";
+import { BackupService } from "./backup/BackupService";
 import { CalendarService } from "./CalendarService";
+import { EraseService } from "./EraseService";
 import { BulkEditService } from "./ledger/BulkEditService";
 import { DayEditor } from "./ledger/DayEditor";
 import { DayService } from "./ledger/DayService";
@@ -18,6 +20,9 @@ import { ReminderService } from "./reminders/ReminderService";
 import { ReportDeliveryService } from "./reportDelivery/ReportDeliveryService";
 import { ReportSender } from "./reportDelivery/ReportSender";
 import { SubscriptionService } from "./subscription/SubscriptionService";
+import { RecoveryService } from "./sync/RecoveryService";
+import { SyncService } from "./sync/SyncService";
+import { VehicleMergeService } from "./sync/VehicleMergeService";
 import { WidgetService } from "./WidgetService";
 
 /** Constructs every service, without reading or starting anything. Screens and background tasks share the result. */
@@ -31,32 +36,43 @@ export function createServices(adapters: Adapters) {
   const calendar = new CalendarService(adapters);
   const places = new PlaceService(ledger, subscription, adapters);
   const stops = new StopService(dayEditor);
+  const sync = new SyncService(ledger, adapters);
+  const recovery = new RecoveryService(ledger, sync, adapters.sync);
+  const reminders = new ReminderService({ ...adapters, ledger, places, subscription });
+  const reportDelivery = new ReportDeliveryService({
+    ...adapters,
+    ledger,
+    sender: new ReportSender({ api, ledger, legResolver }),
+    subscription,
+    syncLedger: () => sync.ensureCompleteLog(),
+  });
+  const widget = new WidgetService({ ...adapters, calendar, ledger });
+  const deviceServices = [reminders, reportDelivery, widget];
 
   return {
     adapters,
     api,
     arrivals: new ArrivalService({ ledger, stops, subscription }),
+    backup: new BackupService({ ...adapters, ledger, recovery, sync }),
     bulkEdits: new BulkEditService(ledger),
     calendar,
     days: new DayService(ledger, dayEditor),
+    erase: new EraseService({ ...adapters, deviceServices, ledger, sync }),
     ledger,
     legResolver,
     legs: new LegService(ledger, dayEditor, legResolver),
     places,
     queryClient,
     rates: new RateService(ledger, api, adapters.storage),
-    reminders: new ReminderService({ ...adapters, ledger, places, subscription }),
-    reportDelivery: new ReportDeliveryService({
-      ...adapters,
-      ledger,
-      sender: new ReportSender({ api, ledger, legResolver }),
-      subscription,
-      syncLedger: async () => true,
-    }),
+    recovery,
+    reminders,
+    reportDelivery,
     stops,
     subscription,
+    sync,
+    vehicleMerge: new VehicleMergeService(ledger, sync),
     vehicles: new VehicleService(ledger, subscription, adapters),
-    widget: new WidgetService({ ...adapters, calendar, ledger }),
+    widget,
   };
 }
 
@@ -78,6 +94,7 @@ export function startServices(services: Services): () => void {
     legResolver.start(),
     services.reminders.start(),
     services.reportDelivery.start(),
+    services.sync.start(),
     services.widget.start(),
     adapters.appLifecycle.subscribeToForeground(() => void loadServices(services)),
   ];

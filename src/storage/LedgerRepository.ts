@@ -5,16 +5,22 @@ import { LedgerError } from "../domain/LedgerError";
 import type { Collections } from "../domain/records/version";
 import type { KeyValueStorage } from "../platform/keyValueStorage";
 import {
+  findDocument,
   LEDGER_KEY_PREFIX,
   MONTH_KEY_PREFIX,
   readDocument,
+  removeKey,
   writeDocument,
+  writeJson,
   type DocumentDescriptor,
   type ReadResult,
   type StoredDocument,
 } from "./documents";
 import { StoredSet } from "./StoredSet";
 import { StoredValue } from "./StoredValue";
+
+const DAMAGED_KEY_PREFIX = "damaged/";
+const ERASE_MARKER_KEY = "isErasing";
 
 /** Reads each document once and writes it whole. The caller serializes writes. */
 export class LedgerRepository {
@@ -24,6 +30,7 @@ export class LedgerRepository {
   readonly pendingMonths: StoredSet;
   private readonly deviceId: StoredValue<string | null>;
   private readonly reads = new Map<string, Promise<ReadResult<Collections>>>();
+  private erasure: Promise<void> | undefined;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -43,7 +50,7 @@ export class LedgerRepository {
   }
 
   async read<T extends Collections>(descriptor: DocumentDescriptor<T>): Promise<ReadResult<T>> {
-    const read = this.reads.get(descriptor.key) ?? readDocument(this.storage, descriptor);
+    const read = this.reads.get(descriptor.key) ?? this.readUncached(descriptor);
     this.reads.set(descriptor.key, read);
     const result = await read;
     if (result.status === "unreadable" && this.reads.get(descriptor.key) === read)
@@ -78,11 +85,47 @@ export class LedgerRepository {
     this.reads.set(descriptor.key, Promise.resolve({ ...document, status: "ready" }));
   }
 
-  async listDocumentKeys(): Promise<string[]> {
-    const keys = await this.storage.getAllKeys().catch((cause: unknown) => {
-      throw new LedgerError("unreadable", "could not list the storage keys", { cause });
+  /** Overwrites a damaged document, after copying its text to a key of its own. */
+  async replaceDamaged<T extends Collections>(
+    descriptor: DocumentDescriptor<T>,
+    document: StoredDocument<T>,
+  ): Promise<void> {
+    const { key } = descriptor;
+    const text = await this.storage.getItem(key);
+    await writeJson(this.storage, `${DAMAGED_KEY_PREFIX}${this.createId()}`, { key, text });
+    await this.unsyncedKeys.add(key);
+    await writeDocument(this.storage, key, document);
+    this.reads.set(key, Promise.resolve({ ...document, status: "ready" }));
+  }
+
+  /** Erases every document in one write. `finishErasure` removes the keys, before any later read. */
+  async beginErasure(): Promise<void> {
+    await writeJson(this.storage, ERASE_MARKER_KEY, true);
+    this.erasure = undefined;
+    this.reads.clear();
+  }
+
+  /** Completes an erasure that was begun, also in an earlier launch. */
+  finishErasure(): Promise<void> {
+    this.erasure ??= this.removeErasedKeys().catch((error: unknown) => {
+      this.erasure = undefined;
+      throw error;
     });
-    return keys.filter((key) => key.startsWith(LEDGER_KEY_PREFIX)).sort();
+    return this.erasure;
+  }
+
+  async listDocumentKeys(): Promise<string[]> {
+    try {
+      await this.finishErasure();
+      const keys = await this.storage.getAllKeys();
+      return keys.filter((key) => key.startsWith(LEDGER_KEY_PREFIX)).sort();
+    } catch (cause) {
+      throw new LedgerError("unreadable", "could not list the storage keys", { cause });
+    }
+  }
+
+  async listDocuments(): Promise<DocumentDescriptor<Collections>[]> {
+    return (await this.listDocumentKeys()).flatMap((key) => findDocument(key) ?? []);
   }
 
   /** The months that have a document, oldest first. */
@@ -91,5 +134,27 @@ export class LedgerRepository {
     return keys
       .filter((key) => key.startsWith(MONTH_KEY_PREFIX))
       .map((key) => key.slice(MONTH_KEY_PREFIX.length));
+  }
+
+  private async readUncached<T extends Collections>(
+    descriptor: DocumentDescriptor<T>,
+  ): Promise<ReadResult<T>> {
+    try {
+      await this.finishErasure();
+    } catch {
+      return { status: "unreadable" };
+    }
+    return readDocument(this.storage, descriptor);
+  }
+
+  private async removeErasedKeys(): Promise<void> {
+    if ((await this.storage.getItem(ERASE_MARKER_KEY)) === null) return;
+    for (const key of await this.storage.getAllKeys()) {
+      if (key.startsWith(LEDGER_KEY_PREFIX) || key.startsWith(DAMAGED_KEY_PREFIX))
+        await removeKey(this.storage, key);
+    }
+    await this.unsyncedKeys.set([]);
+    await this.pendingMonths.set([]);
+    await removeKey(this.storage, ERASE_MARKER_KEY);
   }
 }

@@ -37,6 +37,12 @@ export interface StoredDocument<T extends Collections> {
   records: T;
 }
 
+/** Records for one document, by collection name. */
+export interface DocumentRecords {
+  descriptor: DocumentDescriptor<Collections>;
+  records: Collections;
+}
+
 export type ReadResult<T extends Collections> =
   ({ status: "ready" } & StoredDocument<T>) | { status: DocumentProblem };
 
@@ -63,6 +69,20 @@ export function getGeometryDocument(month: MonthKey): DocumentDescriptor<Geometr
     schema: geometryRecordsSchema,
     emptyRecords: EMPTY_GEOMETRY_RECORDS,
   };
+}
+
+/** The month of a month document's key. Undefined for any other key. */
+export function findMonthOfKey(key: string): MonthKey | undefined {
+  return key.startsWith(MONTH_KEY_PREFIX) ? key.slice(MONTH_KEY_PREFIX.length) : undefined;
+}
+
+/** Undefined when `key` is not a document's key. */
+export function findDocument(key: string): DocumentDescriptor<Collections> | undefined {
+  const month = /\d{4}-(0[1-9]|1[0-2])$/.exec(key)?.[0];
+  const descriptors = month
+    ? [getMonthDocument(month), getGeometryDocument(month)]
+    : [PROFILE_DOCUMENT];
+  return descriptors.find((descriptor) => descriptor.key === key);
 }
 
 const versionSchema = z.object({ schemaVersion: z.int() });
@@ -105,6 +125,14 @@ export async function writeJson(
     await storage.setItem(key, JSON.stringify(value));
   } catch (cause) {
     throw new LedgerError("writeFailed", `could not write key ${key}`, { cause });
+  }
+}
+
+export async function removeKey(storage: KeyValueStorage, key: string): Promise<void> {
+  try {
+    await storage.removeItem(key);
+  } catch (cause) {
+    throw new LedgerError("writeFailed", `could not remove key ${key}`, { cause });
   }
 }
 

@@ -23,6 +23,22 @@ function comparePrecedence(collectionName: string, a: VersionedRecord, b: Versio
   }
 }
 
+export function isTombstone(record: VersionedRecord): boolean {
+  return "isDeleted" in record && record.isDeleted === true;
+}
+
+/** A phone restored from another's system backup has its `deviceId`, so equal versions can differ. */
+function compareContent(a: Record<string, unknown>, b: Record<string, unknown>): number {
+  const differingNames = Object.keys(a).filter(
+    (name) => name !== "revision" && a[name] !== b[name],
+  );
+  for (const name of differingNames.sort()) {
+    const order = compareText(JSON.stringify(a[name]), JSON.stringify(b[name]));
+    if (order !== 0) return order;
+  }
+  return 0;
+}
+
 /** Positive when `a` wins over `b`. The order is total, so merges converge in any sequence. */
 export function compareVersions(
   collectionName: string,
@@ -32,7 +48,10 @@ export function compareVersions(
   return (
     comparePrecedence(collectionName, a, b) ||
     a.modifiedAt - b.modifiedAt ||
-    compareText(a.deviceId, b.deviceId)
+    // An automatic change ties with a deletion on a slow clock, and must not undo it.
+    Number(isTombstone(a)) - Number(isTombstone(b)) ||
+    compareText(a.deviceId, b.deviceId) ||
+    compareContent(a, b)
   );
 }
 

@@ -7,7 +7,12 @@ import { getToday, listMonthsBack, type MonthKey } from "../../domain/dates";
 import { hasPendingRequests, type Month } from "../../domain/day";
 import type { EditContext, MonthEdit } from "../../domain/edits/context";
 import { deriveProfile, type Profile } from "../../domain/profile";
-import type { Geometry, MonthChanges, MonthRecords } from "../../domain/records/month";
+import {
+  EMPTY_MONTH_RECORDS,
+  type Geometry,
+  type MonthChanges,
+  type MonthRecords,
+} from "../../domain/records/month";
 import {
   EMPTY_PROFILE_RECORDS,
   type ProfileChanges,
@@ -21,9 +26,11 @@ import {
 } from "../../domain/records/version";
 import type { Adapters } from "../../platform/adapters";
 import {
+  findMonthOfKey,
   getGeometryDocument,
   getMonthDocument,
   PROFILE_DOCUMENT,
+  type DocumentDescriptor,
   type StoredDocument,
 } from "../../storage/documents";
 import { LedgerRepository } from "../../storage/LedgerRepository";
@@ -176,6 +183,31 @@ export class Ledger {
       storedMonths:
         storedMonths?.includes(month) === false ? [...storedMonths, month].sort() : storedMonths,
     }));
+  }
+
+  /** Writes and publishes a whole document of any kind. Call it only inside `runExclusive`. */
+  commitDocument(
+    descriptor: DocumentDescriptor<Collections>,
+    document: StoredDocument<Collections>,
+  ): Promise<void> {
+    const month = findMonthOfKey(descriptor.key);
+    if (month) return this.commitMonth(month, document as StoredDocument<MonthRecords>);
+    if (descriptor.key === PROFILE_DOCUMENT.key)
+      return this.commitProfile(document as StoredDocument<ProfileRecords>);
+    return this.repository.write(descriptor, document);
+  }
+
+  /** Empties the ledger. Call it only inside `runExclusive`. */
+  async eraseAll(): Promise<void> {
+    await this.repository.beginErasure();
+    const emptyMonth = deriveMonthState(EMPTY_MONTH_RECORDS, undefined);
+    this.store.setState(({ months }) => ({
+      status: "ready",
+      profile: deriveProfile(EMPTY_PROFILE_RECORDS),
+      months: Object.fromEntries(Object.keys(months).map((month) => [month, emptyMonth])),
+      storedMonths: [],
+    }));
+    await this.repository.finishErasure();
   }
 
   /** Skips a geometry document that cannot be read, which must not cost the leg its miles. */

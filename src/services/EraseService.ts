@@ -1,0 +1,48 @@
+import type { Adapters } from "../platform/adapters";
+import { INITIAL_SYNC_STATE } from "../storage/StoredSyncState";
+import type { Ledger } from "./ledger/Ledger";
+import type { SyncService } from "./sync/SyncService";
+
+interface Dependencies extends Pick<Adapters, "clock" | "files"> {
+  ledger: Ledger;
+  sync: SyncService;
+  /** Services that keep something about the log outside the ledger. */
+  deviceServices: { clearDeviceState(): Promise<void> }[];
+}
+
+/** "Delete all data". */
+export class EraseService {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Resolves when the device is empty. iCloud is erased by the next sync, before anything else. */
+  async deleteAllData(): Promise<void> {
+    const { deviceServices, files, ledger, sync } = this.dependencies;
+    // Exported files go first: after the ledger, no screen is left from which to try again.
+    await files.deleteExportedFiles();
+    await ledger.runExclusive(async () => {
+      try {
+        await this.requestICloudErasure();
+        await ledger.eraseAll();
+      } finally {
+        sync.cancelRun();
+      }
+    });
+    void sync.synchronize();
+    await Promise.all(deviceServices.map((service) => service.clearDeviceState()));
+  }
+
+  /** Stored before the ledger is erased, so that no crash lets iCloud's copy return. */
+  private async requestICloudErasure(): Promise<void> {
+    const { clock, sync } = this.dependencies;
+    const { link, pendingErasures } = await sync.state.get();
+    const erasure = {
+      accountId: link?.accountId ?? null,
+      logId: link?.logId ?? null,
+      requestedAt: clock.getTimestamp(),
+    };
+    await sync.state.update({
+      ...INITIAL_SYNC_STATE,
+      pendingErasures: [...pendingErasures, erasure],
+    });
+  }
+}
