@@ -1,5 +1,6 @@
 import { MINUTE_MS, type IsoDate } from "../dates";
 import { compareStops, findDay, getArrivalMinute, type Day, type DayKey, type Month } from "../day";
+import { groupBy } from "../groupBy";
 import { getLocationKey } from "../location";
 import { getRate, type Rate } from "../rates";
 import type { MonthChanges, Stop } from "../records/month";
@@ -21,22 +22,29 @@ interface StopPair {
 
 /** Pairs each existing stop with the closest incoming stop at its location, within `toleranceMs`. */
 function matchExistingStops(pairs: StopPair[], existingStops: Stop[], toleranceMs: number): void {
-  const candidates = pairs
-    .flatMap((pair) =>
-      existingStops.map((stop) => ({
-        pair,
-        stop,
-        gapMs: Math.abs(stop.arrivedAt - pair.target.arrivedAt),
-      })),
-    )
-    .filter(
-      ({ pair, stop, gapMs }) =>
-        gapMs <= toleranceMs && getLocationKey(stop) === getLocationKey(pair.target),
-    )
-    .sort((a, b) => a.gapMs - b.gapMs);
-  for (const { pair, stop } of candidates) {
-    if (pair.isExisting || pairs.some(({ target }) => target === stop)) continue;
-    Object.assign(pair, { target: stop, isExisting: true });
+  for (const [locationKey, stops] of groupBy(existingStops, getLocationKey)) {
+    const incoming = pairs.filter(({ target }) => getLocationKey(target) === locationKey);
+    const candidates = incoming
+      .flatMap((pair) =>
+        stops.map((stop) => ({
+          pair,
+          stop,
+          gapMs: Math.abs(stop.arrivedAt - pair.target.arrivedAt),
+        })),
+      )
+      .filter(({ gapMs }) => gapMs <= toleranceMs)
+      .sort((a, b) => a.gapMs - b.gapMs);
+    const matchedStops: Stop[] = [];
+    for (const { pair, stop } of candidates) {
+      if (pair.isExisting || matchedStops.includes(stop)) continue;
+      pair.isExisting = true;
+      matchedStops.push(stop);
+    }
+    // Visits pair up in time order, since closest-first matches can cross.
+    matchedStops.sort(compareStops);
+    incoming
+      .filter((pair) => pair.isExisting)
+      .forEach((pair, index) => (pair.target = matchedStops[index] ?? pair.target));
   }
 }
 
