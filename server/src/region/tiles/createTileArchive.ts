@@ -24,7 +24,7 @@ function encodeDirectory(entries: Entry[]): Buffer {
     ...entries.map((entry) => entry.length),
     ...entries.map((entry) => entry.offset + 1),
   ];
-  return gzipSync(Buffer.from(values.flatMap((value) => encodeVarint(value))));
+  return gzipSync(Buffer.from(values.flatMap((value) => encodeVarint<number[]>(value))));
 }
 
 /** Indexes consecutive blocks. `runLength` is 1 for tiles and 0 for leaf directories. */
