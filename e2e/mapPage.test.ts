@@ -19,7 +19,6 @@ const scene = {
   start: { ...FAIRHAVEN_MATCHES[0], label: "Office" },
   end: { ...FAIRHAVEN_MATCHES[1], label: "Alvarez listing" },
   colors: getMapColors("light", "accent"),
-  isMotionReduced: true,
 };
 
 let browser;

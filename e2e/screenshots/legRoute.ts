@@ -13,7 +13,10 @@ import type { ScreenState } from "../support/screenState";
 /** The `free` scenario has no stops on this Sunday, or on the one before it. */
 const DATE = "2026-12-13";
 const EARLIER_DATE = "2026-12-06";
-const START = { ...createLocationFromMatch({ ...FAIRHAVEN_MATCHES[0], lat: 38.4186 }), label: "Office" };
+const START = {
+  ...createLocationFromMatch({ ...FAIRHAVEN_MATCHES[0], lat: 38.4186 }),
+  label: "Office",
+};
 const END = { ...createLocationFromMatch(FAIRHAVEN_MATCHES[1]), label: "Alvarez listing" };
 
 /** The route is opened first, and shows the leg once `addLeg` has created it. */

@@ -14,7 +14,11 @@ export async function openMapPage(
   browser: Browser,
   { scene, archive, width = 358 }: MapPageOptions,
 ) {
-  const page = await browser.newPage({ viewport: { width, height: 240 }, deviceScaleFactor: 2 });
+  const page = await browser.newPage({
+    viewport: { width, height: 240 },
+    deviceScaleFactor: 2,
+    reducedMotion: "reduce",
+  });
   const messages: PageMessage[] = [];
   const requestUrls: string[] = [];
   const errors: string[] = [];

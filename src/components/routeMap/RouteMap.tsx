@@ -1,7 +1,6 @@
 import { fromByteArray } from "base64-js";
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { useAdapters } from "../../platform/AdaptersContext";
 import type { WebViewHandle } from "../../platform/webView";
@@ -30,10 +29,9 @@ export function RouteMap({
   // Above 1 after iOS has terminated and reloaded the web content process.
   const [pageLoadCount, setPageLoadCount] = useState(0);
   const colors = getMapColors(useThemeScheme(), tone);
-  const isMotionReduced = useReducedMotion();
   const sceneMessage = serializeMessage({
     type: "scene",
-    scene: { ...content, colors, isMotionReduced },
+    scene: { ...content, colors },
   });
 
   useEffect(() => {

@@ -18,7 +18,6 @@ export interface MapScene {
   start: MapEndpoint | null;
   end: MapEndpoint | null;
   colors: MapColors;
-  isMotionReduced: boolean;
 }
 
 /** From the app to the page. `base64` is null when the tile archive is absent or unreadable. */

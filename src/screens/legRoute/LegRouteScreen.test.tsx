@@ -14,7 +14,10 @@ const [START, END] = FAIRHAVEN_MATCHES.map(createLocationFromMatch);
 const MILES_RANGE_MESSAGE = "Enter a distance between 0.1 and 999 miles.";
 
 /** Adds two stops and returns a function that reads the stored leg between them. */
-async function addLeg({ services }, { date = TODAY, vehicleId = CAR_ID, from = START, to = END } = {}) {
+async function addLeg(
+  { services },
+  { date = TODAY, vehicleId = CAR_ID, from = START, to = END } = {},
+) {
   await services.stops.add({ id: `from-${date}`, date, vehicleId, location: from });
   await services.stops.add({ id: `to-${date}`, date, vehicleId, location: to });
   const legId = deriveLegId(`from-${date}`, `to-${date}`);
@@ -22,7 +25,9 @@ async function addLeg({ services }, { date = TODAY, vehicleId = CAR_ID, from = S
 }
 
 async function openLeg(leg, params = {}) {
-  act(() => router.push({ pathname: "/leg", params: { date: leg.to.date, legId: leg.id, ...params } }));
+  act(() =>
+    router.push({ pathname: "/leg", params: { date: leg.to.date, legId: leg.id, ...params } }),
+  );
   await screen.findByRole("heading", { name: `${leg.from.label} → ${leg.to.label}` });
 }
 
@@ -275,7 +280,9 @@ describe("legs without a route", () => {
 
   test("names the unknown address and has no map when neither stop has coordinates", async () => {
     const app = await renderApp({ scenario: "empty" });
-    const [from, to] = ["Job site", "Quarry"].map((text) => createLocationFromText(text, "notFound"));
+    const [from, to] = ["Job site", "Quarry"].map((text) =>
+      createLocationFromText(text, "notFound"),
+    );
     const getLeg = await addLeg(app, { from, to });
 
     await openLeg(getLeg());
@@ -297,8 +304,11 @@ test("disables every control for a read-only vehicle", async () => {
   expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
 });
 
-test.each(["/leg", `/leg?date=${TODAY}&legId=deleted`])("explains that %s has no leg", async (initialUrl) => {
-  await renderApp({ scenario: "empty", initialUrl });
+test.each(["/leg", `/leg?date=${TODAY}&legId=deleted`])(
+  "explains that %s has no leg",
+  async (initialUrl) => {
+    await renderApp({ scenario: "empty", initialUrl });
 
-  expect(await screen.findByText("Couldn’t find this leg")).toBeOnTheScreen();
-});
+    expect(await screen.findByText("Couldn’t find this leg")).toBeOnTheScreen();
+  },
+);

@@ -26,7 +26,7 @@ function createRecenterButton(onPress: () => void): HTMLElement {
 
 /** Creates the map from the first scene, and returns the function that applies each scene. */
 function createMap(initialScene: MapScene): (scene: MapScene) => void {
-  const isAnimated = !initialScene.isMotionReduced;
+  const isAnimated = !matchMedia("(prefers-reduced-motion: reduce)").matches;
   const map = L.map(L.DomUtil.create("div", "map", document.body), {
     minZoom: 2,
     maxZoom: 17,
