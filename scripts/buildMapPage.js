@@ -9,13 +9,14 @@ const CONTENT_SECURITY_POLICY =
 
 /**
  * Bundles the map page, with Leaflet and the outline, into mapPage.generated.js. The Metro and
- * Jest configs call it, so the module is current whenever either starts.
+ * Jest configs call it, so the module is current whenever either starts. Returns the bundled files.
  */
 function buildMapPage() {
-  const { outputFiles } = buildSync({
+  const { outputFiles, metafile } = buildSync({
     entryPoints: [path.join(mapDirectory, "page/main.ts")],
     outdir: mapDirectory,
     write: false,
+    metafile: true,
     bundle: true,
     minify: true,
     target: "safari17",
@@ -34,8 +35,9 @@ function buildMapPage() {
   const moduleFile = path.join(mapDirectory, "mapPage.generated.js");
   const source = `export const MAP_PAGE_HTML = ${JSON.stringify(html)};\n`;
   // Rewriting an unchanged file would make a running Metro reload the app.
-  if (fs.existsSync(moduleFile) && fs.readFileSync(moduleFile, "utf8") === source) return;
-  fs.writeFileSync(moduleFile, source);
+  const isCurrent = fs.existsSync(moduleFile) && fs.readFileSync(moduleFile, "utf8") === source;
+  if (!isCurrent) fs.writeFileSync(moduleFile, source);
+  return { sources: Object.keys(metafile.inputs) };
 }
 
 module.exports = { buildMapPage };

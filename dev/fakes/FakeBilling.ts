@@ -39,6 +39,14 @@ export class FakeBilling implements Billing {
     this.listeners.forEach((listener) => listener());
   }
 
+  setPurchaseOutcome(outcome: FakePurchaseOutcome): void {
+    this.purchaseOutcome = outcome;
+  }
+
+  setRestorablePurchase(hasRestorablePurchase: boolean): void {
+    this.hasRestorablePurchase = hasRestorablePurchase;
+  }
+
   async getEntitlement(): Promise<EntitlementResult> {
     if (this.state === "unreachable") return { status: "unreachable" };
     if (this.state === "refusing") return { status: "refused" };

@@ -12,8 +12,8 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
-/** Exports the production bundle, and checks from its source map that it holds only app code. */
-export function checkBundle(outputDirectory: string): string {
+/** Returns the production bundle and the source files that its source map lists. */
+export function exportProductionBundle(outputDirectory: string) {
   // hermesc ships no Linux binary for Arm.
   exportProject(REPOSITORY_ROOT, outputDirectory, API_URL, [
     "--platform",
@@ -26,6 +26,12 @@ export function checkBundle(outputDirectory: string): string {
     .bundle;
   const bundle = readOutput(bundleFile);
   const sources: string[] = JSON.parse(readOutput(`${bundleFile}.map`).toString()).sources;
+  return { bundle, sources };
+}
+
+/** Exports the production bundle, and checks from its source map that it holds only app code. */
+export function checkBundle(outputDirectory: string): string {
+  const { bundle, sources } = exportProductionBundle(outputDirectory);
 
   assert.ok(
     sources.includes("/src/platform/ios/iosAdapters.ts"),

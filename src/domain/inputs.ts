@@ -7,6 +7,7 @@ export type ParseResult<T> = { ok: true; value: T } | { ok: false; message: stri
 
 export const MIN_MANUAL_TENTHS = 1;
 export const MAX_MANUAL_TENTHS = 9990;
+const MAX_PLATE_NOTE_LENGTH = 40;
 const MAX_TOLLS_CENTS = 99_999;
 
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
@@ -68,6 +69,15 @@ export function parseName(text: string): ParseResult<string> {
     return { ok: false, message: `Keep the name to ${MAX_NAME_LENGTH} characters.` };
   }
   return { ok: true, value: name };
+}
+
+/** An empty field is no note. */
+export function parsePlateNote(text: string): ParseResult<string> {
+  const plateNote = text.trim().replace(/\s+/g, " ");
+  if (plateNote.length > MAX_PLATE_NOTE_LENGTH) {
+    return { ok: false, message: `Keep the plate note to ${MAX_PLATE_NOTE_LENGTH} characters.` };
+  }
+  return { ok: true, value: plateNote };
 }
 
 export function parseNote(text: string): ParseResult<string> {

@@ -1,0 +1,1 @@
+export { PlaceEditorScreen as default } from "../src/screens/placeEditor/PlaceEditorScreen";
