@@ -44,7 +44,7 @@ function listPackageDirectories(): string[] {
 
 /** Separates the copyright lines from the terms, so that equal terms are stored once. */
 function readLicense(packageDirectory: string) {
-  const { name, license = "See text" } = readManifest(packageDirectory);
+  const { name, license = "Open source" } = readManifest(packageDirectory);
   const directory = path.join(REPOSITORY_ROOT, packageDirectory);
   const fileName = readdirSync(directory).find((entry) => /^licen[sc]e/i.test(entry));
   const fileText = fileName

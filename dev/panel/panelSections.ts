@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { DevSession } from "../DevSession";
 import { BackgroundSection } from "./BackgroundSection";
+import { BillingSection } from "./BillingSection";
 import { NetworkSection } from "./NetworkSection";
 import { PermissionsSection } from "./PermissionsSection";
 import { ScenarioSection } from "./ScenarioSection";
@@ -11,6 +12,7 @@ import { WidgetSection } from "./WidgetSection";
 export const panelSections: Record<string, ComponentType<DevSession>> = {
   ScenarioSection,
   NetworkSection,
+  BillingSection,
   PermissionsSection,
   BackgroundSection,
   WidgetSection,

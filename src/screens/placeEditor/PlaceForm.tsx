@@ -1,9 +1,9 @@
 import Trash from "lucide-react-native/icons/trash-2";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Keyboard, View, type ScrollView } from "react-native";
 
 import { BulkEditSheet } from "../../components/BulkEditSheet";
-import { DiscardChangesGuard } from "../../components/DiscardChangesGuard";
+import { DiscardGuard } from "../../components/DiscardGuard";
 import { TagToggle } from "../../components/TagToggle";
 import {
   Button,
@@ -37,7 +37,8 @@ export function PlaceForm({ place }: { place: Place | undefined }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const [draft, setDraft] = useState(() => createPlaceDraft(place));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isClosing, setIsClosing] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
 
   const answers = useHomeOfficeAnswers(draft.homeOfficeAnswers);
@@ -45,20 +46,19 @@ export function PlaceForm({ place }: { place: Place | undefined }) {
   const errors = isSubmitted ? parsed.errors : {};
   const hasChanges = JSON.stringify(draft) !== JSON.stringify(createPlaceDraft(place));
 
+  useEffect(() => {
+    if (isSaved) navigateBack();
+  }, [isSaved]);
+
   function updateDraft(change: Partial<PlaceDraft>) {
     setDraft((current) => ({ ...current, ...change }));
   }
 
   function closeAfter(action: () => Promise<void>) {
     void runSaveAction(async () => {
-      setIsClosing(true);
-      try {
-        await action();
-      } catch (error) {
-        setIsClosing(false);
-        throw error;
-      }
-      navigateBack();
+      setIsSaving(true);
+      await action().finally(() => setIsSaving(false));
+      setIsSaved(true);
     });
   }
 
@@ -92,7 +92,7 @@ export function PlaceForm({ place }: { place: Place | undefined }) {
           />
         )
       }
-      footer={<Button label="Save" isLoading={isClosing} onPress={submitDraft} />}
+      footer={<Button label="Save" isLoading={isSaving || isSaved} onPress={submitDraft} />}
     >
       <LocationField
         location={draft.location}
@@ -149,13 +149,13 @@ export function PlaceForm({ place }: { place: Place | undefined }) {
           message="Days you’ve already logged keep their stops and miles."
           confirmLabel="Delete"
           isDestructive
-          isLoading={isClosing}
+          isLoading={isSaving || isSaved}
           onConfirm={() => closeAfter(() => places.delete(place.id))}
           onClose={() => setIsDeleteOpen(false)}
         />
       )}
       <BulkEditSheet offer={offer} />
-      <DiscardChangesGuard hasChanges={hasChanges && !isClosing} />
+      <DiscardGuard hasUnsavedInput={hasChanges && !isSaved} />
     </Screen>
   );
 }
