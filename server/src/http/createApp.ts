@@ -77,12 +77,13 @@ function createJsonBodyParser(limit: string): RequestHandler[] {
 function createGeocodeHandlers({ config, geocoder }: AppDependencies): RequestHandler[] {
   // One connection stays free for /health.
   const concurrency = config.DATABASE_POOL_SIZE - 1;
-  const enqueue = createWorkQueue({
+  const { enqueue, refuseWhenFull } = createWorkQueue({
     concurrency,
     maxQueueLength: concurrency * GEOCODE_QUEUE_FACTOR,
     timeoutMs: config.REQUEST_TIMEOUT_MS,
   });
   return [
+    refuseWhenFull,
     createClientRateLimit({ limit: config.GEOCODE_RATE_LIMIT_PER_MINUTE, windowMs: MINUTE_MS }),
     ...createJsonBodyParser(SMALL_BODY_LIMIT),
     async (request, response) => {
@@ -95,12 +96,13 @@ function createGeocodeHandlers({ config, geocoder }: AppDependencies): RequestHa
 }
 
 function createRoutesHandlers({ config, routeFinder }: AppDependencies): RequestHandler[] {
-  const enqueue = createWorkQueue({
+  const { enqueue, refuseWhenFull } = createWorkQueue({
     concurrency: config.UV_THREADPOOL_SIZE,
     maxQueueLength: config.UV_THREADPOOL_SIZE * ROUTES_QUEUE_FACTOR,
     timeoutMs: config.REQUEST_TIMEOUT_MS,
   });
   return [
+    refuseWhenFull,
     createClientRateLimit({ limit: config.ROUTES_RATE_LIMIT_PER_MINUTE, windowMs: MINUTE_MS }),
     ...createJsonBodyParser(SMALL_BODY_LIMIT),
     async (request, response) => {
@@ -130,7 +132,7 @@ function createSendReportHandlers({ config, reportSender }: AppDependencies): Re
 }
 
 function createHealthHandler({ config, geocoder }: AppDependencies): RequestHandler {
-  const enqueue = createWorkQueue({
+  const { enqueue } = createWorkQueue({
     concurrency: 1,
     maxQueueLength: 32,
     timeoutMs: config.REQUEST_TIMEOUT_MS,

@@ -7,7 +7,7 @@ function createBlockingTask() {
 }
 
 test("refuses a task at once when the queue is full, and finishes the admitted ones", async () => {
-  const enqueue = createWorkQueue({ concurrency: 1, maxQueueLength: 1, timeoutMs: 10_000 });
+  const { enqueue } = createWorkQueue({ concurrency: 1, maxQueueLength: 1, timeoutMs: 10_000 });
   const blockingTask = createBlockingTask();
   const admitted = [enqueue(blockingTask.run), enqueue(async () => "second")];
 
@@ -20,7 +20,7 @@ test("refuses a task at once when the queue is full, and finishes the admitted o
 });
 
 test("never starts a task that timed out in the queue, and serves the next one", async () => {
-  const enqueue = createWorkQueue({ concurrency: 1, maxQueueLength: 5, timeoutMs: 100 });
+  const { enqueue } = createWorkQueue({ concurrency: 1, maxQueueLength: 5, timeoutMs: 100 });
   const blockingTask = createBlockingTask();
   const expiredTask = jest.fn();
   const results = await Promise.allSettled(

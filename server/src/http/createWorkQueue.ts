@@ -5,6 +5,7 @@ import {
   timeout,
   TimeoutStrategy,
 } from "cockatiel";
+import type { RequestHandler } from "express";
 
 import { ApiError } from "../ApiError";
 
@@ -16,7 +17,17 @@ export interface WorkQueueOptions {
   timeoutMs: number;
 }
 
-export type WorkQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export interface WorkQueue {
+  enqueue<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Middleware that refuses a request before its body is parsed, which makes overload cheaper. */
+  refuseWhenFull: RequestHandler;
+}
+
+const OVERLOADED_ERROR = new ApiError(
+  503,
+  "overloaded",
+  "The server is at capacity; retry shortly",
+);
 
 /**
  * Bounds the memory and latency of one kind of work, and rejects the excess with a 503. A task
@@ -30,7 +41,7 @@ export function createWorkQueue(options: WorkQueueOptions): WorkQueue {
     abortOnReturn: false,
   });
 
-  return async (task) => {
+  async function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     try {
       return await deadline.execute(({ signal }) =>
         // The bulkhead stops draining its queue at an aborted entry, so the task checks the signal.
@@ -40,13 +51,17 @@ export function createWorkQueue(options: WorkQueueOptions): WorkQueue {
         }),
       );
     } catch (error) {
-      if (error instanceof BulkheadRejectedError) {
-        throw new ApiError(503, "overloaded", "The server is at capacity; retry shortly");
-      }
+      if (error instanceof BulkheadRejectedError) throw OVERLOADED_ERROR;
       if (error instanceof TaskCancelledError) {
         throw new ApiError(503, "timeout", `The request took over ${options.timeoutMs} ms`);
       }
       throw error;
     }
+  }
+
+  return {
+    enqueue,
+    refuseWhenFull: (_request, _response, next) =>
+      slots.queueSlots > 0 ? next() : next(OVERLOADED_ERROR),
   };
 }

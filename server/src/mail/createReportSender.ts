@@ -44,7 +44,7 @@ export function createReportSender(config: Config): ReportSender | null {
     disableFileAccess: true,
     disableUrlAccess: true,
   });
-  const enqueue = createWorkQueue({
+  const { enqueue } = createWorkQueue({
     concurrency: SMTP_CONNECTION_COUNT,
     maxQueueLength: MAX_QUEUED_MAIL_COUNT,
     timeoutMs,
