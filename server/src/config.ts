@@ -33,7 +33,7 @@ const environmentSchema = z
       .default([]),
     GEOCODE_RATE_LIMIT_PER_MINUTE: createIntegerSchema(600),
     ROUTES_RATE_LIMIT_PER_MINUTE: createIntegerSchema(300),
-    REPORT_RATE_LIMIT_PER_HOUR: createIntegerSchema(20),
+    REPORT_RATE_LIMIT_PER_HOUR: createIntegerSchema(60),
     RECIPIENT_RATE_LIMIT_PER_DAY: createIntegerSchema(20),
     REPORT_SIZE_LIMIT_MB: createIntegerSchema(10, 1, 100),
     REQUEST_TIMEOUT_MS: createIntegerSchema(10_000, 100, 14_000),

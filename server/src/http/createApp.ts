@@ -21,7 +21,7 @@ import { createWorkQueue } from "./createWorkQueue";
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const SMALL_BODY_LIMIT = "8kb";
-/** Waiting tasks per slot. A full queue drains in about a second at the measured service times. */
+/** Waiting tasks per slot. A route takes longer than a geocode, so its queue is shorter. */
 const GEOCODE_QUEUE_FACTOR = 32;
 const ROUTES_QUEUE_FACTOR = 16;
 /** The browser preview's origins. The phone app sends no `Origin`. */
@@ -114,13 +114,8 @@ function createRoutesHandlers({ config, routeFinder }: AppDependencies): Request
 
 function createSendReportHandlers({ config, reportSender }: AppDependencies): RequestHandler[] {
   return [
-    createClientRateLimit({
-      limit: config.REPORT_RATE_LIMIT_PER_HOUR,
-      windowMs: HOUR_MS,
-      // Retries during a relay outage must not use up the client's quota.
-      skipFailedRequests: true,
-      requestWasSuccessful: (_request, response) => response.statusCode < 500,
-    }),
+    // Failed requests count too: one that fails or disconnects may still have sent a mail.
+    createClientRateLimit({ limit: config.REPORT_RATE_LIMIT_PER_HOUR, windowMs: HOUR_MS }),
     ...createJsonBodyParser(`${config.REPORT_SIZE_LIMIT_MB}mb`),
     async (request, response) => {
       const body = sendReportRequestSchema.parse(request.body);

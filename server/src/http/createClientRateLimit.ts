@@ -3,7 +3,7 @@ import { rateLimit, type Options } from "express-rate-limit";
 
 /** Limits requests per IPv4 address or IPv6 /56 subnet, in this process's memory. */
 export function createClientRateLimit(
-  options: Pick<Options, "limit" | "windowMs"> & Partial<Options>,
+  options: Pick<Options, "limit" | "windowMs">,
 ): RequestHandler {
   return rateLimit({
     standardHeaders: "draft-7",

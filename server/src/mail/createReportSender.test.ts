@@ -138,6 +138,8 @@ describe("relay abuse", () => {
       "recipients.0",
     ],
     ["a list in a recipient", { recipients: ["a@example.com,b@example.com"] }, "recipients.0"],
+    ["a control character in a recipient", { recipients: ["a\0@example.com"] }, "recipients.0"],
+    ["a 6 MB recipient", { recipients: [`a@${"a.".repeat(3e6)},`] }, "recipients.0"],
     ["a recipient without a dot", { recipients: ["pat@example"] }, "recipients.0"],
     [
       "four recipients",
@@ -170,11 +172,11 @@ describe("relay abuse", () => {
     expect((await sendReport({ recipients: ["b@example.com"] })).status).toBe(202);
   });
 
-  test("does not count a temporary failure against either limit", async () => {
+  test("does not count a temporary failure against the recipient's limit", async () => {
     const shouldRefuse = jest.fn().mockReturnValueOnce(true);
     await startServers(
       { onRcptTo: createRefusal(451, shouldRefuse) },
-      { REPORT_RATE_LIMIT_PER_HOUR: "1", RECIPIENT_RATE_LIMIT_PER_DAY: "1" },
+      { RECIPIENT_RATE_LIMIT_PER_DAY: "1" },
     );
     expect([(await sendReport()).status, (await sendReport()).status]).toEqual([503, 202]);
   });

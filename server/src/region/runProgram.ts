@@ -10,14 +10,20 @@ export async function runProgram(
   args: string[],
   environment: Record<string, string> = {},
 ): Promise<string> {
+  const options = { env: { ...process.env, ...environment }, maxBuffer: Infinity };
+  const execution = promisify(execFile)(program, args, options);
+  // An interrupted build must not leave the program running.
+  const killProgram = () => execution.child.kill("SIGKILL");
+  process.prependListener("exit", killProgram);
   try {
-    const options = { env: { ...process.env, ...environment }, maxBuffer: Infinity };
-    return (await promisify(execFile)(program, args, options)).stdout;
+    return (await execution).stdout;
   } catch (cause) {
     const { code, signal, stdout, stderr } = cause as ExecFileException;
     const lines = `${stderr || stdout}`.trim().split("\n").slice(-REPORTED_OUTPUT_LINE_COUNT);
     throw new Error(`${basename(program)} failed (${signal ?? code}): ${lines.join("\n")}`, {
       cause,
     });
+  } finally {
+    process.off("exit", killProgram);
   }
 }

@@ -109,6 +109,11 @@ test.each([
   });
 });
 
+test("treats the North Pole as outside the map", async () => {
+  const request = { from: convertToCoordinate([1, 0]), to: { lat: 90, lon: 0 } };
+  await expect(routeFinder.findRoutes(request)).rejects.toMatchObject({ code: "outside_map" });
+});
+
 test("reports no route to a road that nothing connects to", async () => {
   await expect(findRoutes([1, 0], [5.5, 8])).rejects.toMatchObject({
     status: 422,

@@ -19,6 +19,10 @@ import {
 /** Valhalla's codes for: too far apart, unconnected regions, no road near a location, no path. */
 const UNROUTABLE_CODES = [154, 170, 171, 442];
 
+/** No road is nearer to a pole, and Valhalla's tile arithmetic fails there. */
+const MAX_LATITUDE = 85;
+const POINT_FIELDS = ["from", "to"] as const;
+
 export interface RouteFinder {
   /** Rejects with a 422 `ApiError` when a point is outside the map or no road joins the two. */
   findRoutes(request: RoutesRequest): Promise<Route[]>;
@@ -49,6 +53,11 @@ function createValhallaLocation({ lat, lon }: Coordinate): Query {
   return { lat, lon, search_filter: searchFilter };
 }
 
+function createOutsideMapError(field: keyof RoutesRequest): ApiError {
+  const message = `${field}: no mapped road is within ${MAX_ROAD_DISTANCE_M} m`;
+  return new ApiError(422, "outside_map", message);
+}
+
 export function createRouteFinder(graphDirectory: string): RouteFinder {
   const actor = new Actor(createValhallaConfig(graphDirectory));
 
@@ -62,12 +71,10 @@ export function createRouteFinder(graphDirectory: string): RouteFinder {
   }
 
   async function createUnroutableError(request: RoutesRequest): Promise<ApiError> {
-    for (const field of ["from", "to"] as const) {
+    for (const field of POINT_FIELDS) {
       const locations = [createValhallaLocation(request[field])];
       const results = await actor.locate({ locations, costing: "auto" });
-      if (results[0].edges?.length > 0) continue;
-      const message = `${field}: no mapped road is within ${MAX_ROAD_DISTANCE_M} m`;
-      return new ApiError(422, "outside_map", message);
+      if (!results[0].edges?.length) return createOutsideMapError(field);
     }
     return new ApiError(422, "no_route", "No road connects from and to");
   }
@@ -80,6 +87,9 @@ export function createRouteFinder(graphDirectory: string): RouteFinder {
 
   return {
     async findRoutes(request) {
+      const polarField = POINT_FIELDS.find((field) => Math.abs(request[field].lat) > MAX_LATITUDE);
+      if (polarField) throw createOutsideMapError(polarField);
+
       const routes = await requestRoutes(request);
       const distinctRoutes = [...new Map(routes.map((route) => [route.geometry, route])).values()];
       return describeRoutes(await Promise.all(distinctRoutes.map(traceRoute)));
