@@ -47,7 +47,8 @@ export const routesResponseSchema = z.array(routeSchema).min(1).max(MAX_ROUTE_CO
 export const recipientSchema = z
   .string()
   .trim()
-  .max(254)
+  .max(254, { abort: true })
+  .regex(/^\P{Cc}*$/u, "must be one e-mail address")
   .regex(
     /^[^\s@,;:<>()[\]"\\]+@[^\s@,;:<>()[\]"\\.]+(\.[^\s@,;:<>()[\]"\\.]+)+$/,
     "must be one e-mail address",
