@@ -36,6 +36,13 @@ export interface AddressRange {
   line: Coordinate[];
 }
 
+export interface Business {
+  /** The key from `getBusinessKey`. */
+  name: string;
+  houseNumber: string;
+  street: Street;
+}
+
 export interface NameLookup {
   scope: string;
   name: string;
@@ -47,6 +54,7 @@ export interface HouseLookup {
 }
 
 type StreetRow = Omit<Street, "key" | "names" | "cities"> & { cities: string[] };
+type BusinessRow = StreetRow & Omit<Business, "street">;
 type PointRow = Coordinate & { lookupIndex: number; label: string };
 type RangeRow = Omit<AddressRange, "line"> & { lookupIndex: number; line: string };
 
@@ -62,6 +70,12 @@ function toColumns<Row>(rows: Row[], ...keys: (keyof Row)[]): unknown[][] {
 const listNames = memoize((label) => listIndexedStreetNames(tokenize(label)));
 const describeCity = memoize((name) => ({ name, key: getCityKey(name) }));
 
+function toStreet(row: StreetRow): Street {
+  const names = listNames(row.label);
+  const key = names[0] ? getStreetKey(names[0]) : "";
+  return { ...row, names, key, cities: row.cities.map(describeCity) };
+}
+
 /** Reads the tables that `region:build` writes. Methods that take lookups answer in their order. */
 export class AddressIndex {
   constructor(private readonly pool: Pool) {}
@@ -72,11 +86,20 @@ export class AddressIndex {
       proximity?.lat ?? 0,
       proximity?.lon ?? 0,
     ]);
-    return rows.map((row) => {
-      const names = listNames(row.label);
-      const key = names[0] ? getStreetKey(names[0]) : "";
-      return { ...row, names, key, cities: row.cities.map(describeCity) };
-    });
+    return rows.map(toStreet);
+  }
+
+  async findBusinesses(lookups: NameLookup[]): Promise<Business[]> {
+    const rows = await this.run<BusinessRow>(
+      "findBusinesses",
+      lookups,
+      toColumns(lookups, "scope", "name"),
+    );
+    return rows.map(({ name, houseNumber, ...street }) => ({
+      name,
+      houseNumber,
+      street: toStreet(street),
+    }));
   }
 
   /** For each lookup, the names in its scope that may be one edit away from its name. */

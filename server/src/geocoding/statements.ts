@@ -6,6 +6,8 @@ const NAME_LOOKUPS =
   "unnest($1::text[], $2::text[]) WITH ORDINALITY AS lookup(scope, name, ordinal)";
 const HOUSE_LOOKUPS =
   "unnest($1::bigint[], $2::int[]) WITH ORDINALITY AS lookup(street_id, value, ordinal)";
+const STREET_COLUMNS = `street.id, label, cities, state, postcode, lat, lon,
+  is_postcode_inferred AS "isPostcodeInferred", has_geometry AS "hasGeometry"`;
 const LOOKUP_INDEX = `lookup.ordinal::int - 1 AS "lookupIndex"`;
 
 /** Selects the names in the lookup's scope for which `expression` starts with `prefix`. */
@@ -26,8 +28,7 @@ function selectNeighbors(operator: string, order: string, parityOperator: string
 // its work and also keeps the planner from replacing the probes with a scan of the table.
 export const STATEMENTS = {
   findStreets: `
-    SELECT street.id, label, cities, state, postcode, lat, lon,
-      is_postcode_inferred AS "isPostcodeInferred", has_geometry AS "hasGeometry"
+    SELECT ${STREET_COLUMNS}
     FROM (
       SELECT DISTINCT unnest(entry.street_ids) AS id
       FROM ${NAME_LOOKUPS}, LATERAL (
@@ -37,6 +38,13 @@ export const STATEMENTS = {
     ) hit, LATERAL (SELECT * FROM ${INDEX_SCHEMA}.street WHERE id = hit.id LIMIT 1) street
     ORDER BY (lat - $3::float8) ^ 2 + (lon - $4::float8) ^ 2
     LIMIT 600`,
+
+  findBusinesses: `
+    SELECT ${STREET_COLUMNS}, lookup.name, house_number AS "houseNumber"
+    FROM ${NAME_LOOKUPS}, LATERAL (
+      SELECT street_id, house_number FROM ${INDEX_SCHEMA}.business
+      WHERE scope = lookup.scope AND name = lookup.name LIMIT 100
+    ) business, LATERAL (SELECT * FROM ${INDEX_SCHEMA}.street WHERE id = street_id LIMIT 1) street`,
 
   // One edit leaves the first or the last half of a name intact. Trigrams order those candidates.
   findSimilarNames: `

@@ -3,7 +3,7 @@ export const COSTS = {
   // The query.
   unusualHouseNumber: 0.3,
   laterHouseNumber: 0.3,
-  respelledWord: 0.5,
+  respelledWord: 0.9,
 
   // The street's name.
   movedDirectional: 0.2,

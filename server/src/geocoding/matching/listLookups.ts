@@ -20,7 +20,7 @@ const MAX_LOOKUP_COUNT = 400;
 const MAX_SIMILARITY_LOOKUP_COUNT = 60;
 const MIN_MISTYPED_CITY_LENGTH = 5;
 
-function listScopes(locality: Locality, context: MatchContext): string[] {
+export function listScopes(locality: Locality, context: MatchContext): string[] {
   const { cityKey, states, postcode } = locality;
   const cityKeys = cityKey ? [cityKey, ...(context.cityCorrections.get(cityKey) ?? [])] : [];
   if (postcode) {

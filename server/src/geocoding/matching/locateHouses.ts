@@ -1,5 +1,5 @@
 import type { AddressIndex, HouseLookup } from "../AddressIndex";
-import { isSameHouseNumber, type HouseNumber } from "../text/houseNumber";
+import { hasSameNumbering, isSameHouseNumber, type HouseNumber } from "../text/houseNumber";
 import { COSTS } from "./costs";
 import { estimatePosition } from "./estimatePosition";
 import type { ScoredMatch } from "./rankMatches";
@@ -56,8 +56,8 @@ async function locateByEstimate(
   const neighborhoods = await index.findNeighborhoods(houses);
   const located = houses.map((house, houseIndex) => ({
     ...house,
-    points: (neighborhoods[houseIndex]?.points ?? []).filter(
-      (point) => point.houseNumber.prefix === house.houseNumber.prefix,
+    points: (neighborhoods[houseIndex]?.points ?? []).filter((point) =>
+      hasSameNumbering(house.houseNumber, point.houseNumber),
     ),
     ranges: (neighborhoods[houseIndex]?.ranges ?? []).filter(
       (range) => range.prefix === house.houseNumber.prefix,

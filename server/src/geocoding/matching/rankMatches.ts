@@ -4,6 +4,7 @@ import {
   type GeocodeMatch,
 } from "../../../../contract/api";
 import { getDistanceM } from "../geometry";
+import { POSTAL_AREAS } from "../postalData";
 import { MAX_COST_SPREAD } from "./costs";
 import type { Candidate } from "./selectCandidates";
 
@@ -18,6 +19,7 @@ export interface ScoredMatch {
 
 /** Two matches on streets of one name that are closer than this are the same place. */
 const SAME_PLACE_DISTANCE_M = 1000;
+const MAX_TYPED_POSTCODE_DISTANCE_M = 8000;
 
 function isSamePlace(better: ScoredMatch, other: ScoredMatch): boolean {
   const isNear = getDistanceM(better.position, other.position) < SAME_PLACE_DISTANCE_M;
@@ -31,13 +33,23 @@ function roundDegrees(degrees: number): number {
   return Math.round(degrees * 1e6) / 1e6;
 }
 
-function toGeocodeMatch({ candidate, streetLine, position, matchType }: ScoredMatch): GeocodeMatch {
-  const { street, city, interpretation } = candidate;
-  // The ZIP code that the user typed is more reliable than one inferred from the position.
-  const postcode =
-    (street.isPostcodeInferred && interpretation.locality.postcode) || street.postcode;
+/** A nearby ZIP code that the user typed is more reliable than one inferred from the position. */
+function getShownPostcode({ street, interpretation }: Candidate): string {
+  const typedArea = POSTAL_AREAS.get(interpretation.locality.postcode ?? "");
+  const isTypedPlausible =
+    typedArea && getDistanceM(typedArea, street) <= MAX_TYPED_POSTCODE_DISTANCE_M;
+  return street.isPostcodeInferred && isTypedPlausible ? typedArea.postcode : street.postcode;
+}
+
+export function toGeocodeMatch({
+  candidate,
+  streetLine,
+  position,
+  matchType,
+}: ScoredMatch): GeocodeMatch {
+  const { street, city } = candidate;
   return {
-    label: `${streetLine}, ${city}, ${street.state} ${postcode}`,
+    label: `${streetLine}, ${city}, ${street.state} ${getShownPostcode(candidate)}`,
     lat: roundDegrees(position.lat),
     lon: roundDegrees(position.lon),
     matchType,
@@ -45,7 +57,7 @@ function toGeocodeMatch({ candidate, streetLine, position, matchType }: ScoredMa
 }
 
 /** Orders `matches` by cost, and drops duplicates and those far behind the best. */
-export function rankMatches(matches: ScoredMatch[]): GeocodeMatch[] {
+export function rankMatches(matches: ScoredMatch[]): ScoredMatch[] {
   const sorted = matches.toSorted(
     (a, b) => a.cost - b.cost || a.candidate.street.id.localeCompare(b.candidate.street.id),
   );
@@ -57,9 +69,8 @@ export function rankMatches(matches: ScoredMatch[]): GeocodeMatch[] {
     else if (match.matchType === "address" && kept[index]?.matchType !== "address")
       kept[index] = match;
   }
-  const results = new Map<string, GeocodeMatch>();
-  for (const result of kept.map(toGeocodeMatch)) {
-    if (!results.has(result.label)) results.set(result.label, result);
-  }
-  return [...results.values()].slice(0, MAX_GEOCODE_MATCH_COUNT);
+  const labels = kept.map((match) => toGeocodeMatch(match).label);
+  return kept
+    .filter((_match, index) => labels.indexOf(labels[index] ?? "") === index)
+    .slice(0, MAX_GEOCODE_MATCH_COUNT);
 }

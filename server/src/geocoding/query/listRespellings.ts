@@ -4,12 +4,13 @@ import {
   CANONICAL_WORDS,
   COMMON_SUFFIXES,
   DIRECTIONALS,
+  FINAL_SUFFIXES,
   NUMBER_WORDS,
   SUFFIXES,
 } from "../text/vocabulary";
 
 const MAX_RESPELLING_COUNT = 12;
-const STRUCTURAL_WORDS = [...COMMON_SUFFIXES, ...DIRECTIONALS.keys(), "trail", "loop"];
+const STRUCTURAL_WORDS = [...FINAL_SUFFIXES, ...DIRECTIONALS.keys()];
 /** Words whose canonical form is not their spelling, so that a typo in one changes the index key. */
 const CORRECTABLE_WORDS = [
   ...STRUCTURAL_WORDS,
@@ -18,10 +19,7 @@ const CORRECTABLE_WORDS = [
   ...[...SUFFIXES.keys()].filter((word) => !STRUCTURAL_WORDS.includes(word)),
 ];
 
-function listReplacements({ text, word }: Token, isLast: boolean): string[][] {
-  // "2100S" and "412N": a directional without its space.
-  const [, digits, directional] = /^(\d+)([nsew]|[ns][ew])$/.exec(text) ?? [];
-  if (digits && directional) return [[digits, directional]];
+function listReplacements({ text, word }: Token, isLast: boolean): string[] {
   if (/\d/.test(word) || COMMON_SUFFIXES.has(word)) return [];
 
   const completions = isLast ? STRUCTURAL_WORDS.filter((whole) => whole.startsWith(text)) : [];
@@ -34,7 +32,6 @@ function listReplacements({ text, word }: Token, isLast: boolean): string[][] {
     [...new Set([...completions, ...corrections])]
       // "North" is not the unfinished form of "Northeast": it is a different directional.
       .filter((replacement) => !(DIRECTIONALS.has(word) && DIRECTIONALS.has(replacement)))
-      .map((replacement) => [replacement])
   );
 }
 
@@ -42,8 +39,8 @@ function listReplacements({ text, word }: Token, isLast: boolean): string[][] {
 export function listRespellings(tokens: Token[]): Token[][] {
   return tokens
     .flatMap((token, index) =>
-      listReplacements(token, index === tokens.length - 1).map((texts) =>
-        tokens.toSpliced(index, 1, ...texts.map((text) => createToken(text, token.segment))),
+      listReplacements(token, index === tokens.length - 1).map((text) =>
+        tokens.with(index, createToken(text, token.segment)),
       ),
     )
     .slice(0, MAX_RESPELLING_COUNT);

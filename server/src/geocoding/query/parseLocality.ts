@@ -1,6 +1,7 @@
 import { findStateCode, getCityKey, STATE_NAMES } from "../postalData";
+import { isOneEditApart } from "../text/isOneEditApart";
 import type { Token } from "../text/tokenize";
-import { DIRECTIONALS, SUFFIXES } from "../text/vocabulary";
+import { COMMON_SUFFIXES, DIRECTIONALS, SUFFIXES } from "../text/vocabulary";
 
 /** One reading of the text after the street. */
 export interface Locality {
@@ -10,6 +11,8 @@ export interface Locality {
   isCityDistinct: boolean;
   /** True if the query ends in the city, which may then be unfinished. */
   endsInCity: boolean;
+  /** True if words between the street and the city are taken as a remark. */
+  skipsWords: boolean;
   /** Empty if the text names no state. An unfinished state gives several. */
   states: string[];
   postcode: string | null;
@@ -17,7 +20,7 @@ export interface Locality {
 
 export interface StreetEnd {
   segment: number;
-  /** True if the street ends in a suffix or a directional, so that its name is probably over. */
+  /** True if the name of the street is probably over, as it is after "St". */
   isComplete: boolean;
 }
 
@@ -33,6 +36,17 @@ function isPostcode(token: Token): boolean {
 function isBareUnit(token: Token): boolean {
   if (isPostcode(token) || token.isOrdinal || DIRECTIONALS.has(token.word)) return false;
   return /\d|^[a-z]$/.test(token.text) || BARE_UNITS.test(token.text);
+}
+
+/** True if `tokens`, which follow a street without a separator, may be the rest of its name. */
+function resemblesStreet(tokens: Token[]): boolean {
+  const firstWord = tokens[0]?.word ?? "";
+  if (firstWord === "and" || SUFFIXES.has(firstWord) || DIRECTIONALS.has(firstWord)) return true;
+  return tokens.some(({ text, word }) => {
+    if (findStateCode(text)) return false;
+    if (SUFFIXES.has(word)) return COMMON_SUFFIXES.has(word);
+    return [...COMMON_SUFFIXES].some((suffix) => isOneEditApart(word, suffix));
+  });
 }
 
 function joinText(tokens: Token[]): string {
@@ -87,7 +101,8 @@ function listReadingsWithoutState(tokens: Token[]): CityAndStates[] {
 export function parseLocality(tail: Token[], streetEnd: StreetEnd): Locality[] {
   let start = 0;
   for (const token of tail) {
-    const followsStreet = streetEnd.isComplete || token.segment !== streetEnd.segment;
+    const followsStreet =
+      streetEnd.isComplete || /^\d+[a-d]$/.test(token.text) || token.segment !== streetEnd.segment;
     const isInitial =
       token === tail.at(-1) && /^[a-z]$/.test(token.text) && token.segment !== streetEnd.segment;
     if (!followsStreet || !isBareUnit(token) || isInitial) break;
@@ -99,15 +114,15 @@ export function parseLocality(tail: Token[], streetEnd: StreetEnd): Locality[] {
   if (/^\d{1,4}$/.test(tokens.at(-1)?.text ?? "")) tokens.pop();
 
   const first = tokens[0];
-  const adjoinsStreet = first?.segment === streetEnd.segment;
+  const adjoining = tokens.filter(({ segment }) => segment === streetEnd.segment);
   const continuesStreet =
-    adjoinsStreet &&
-    (!streetEnd.isComplete || SUFFIXES.has(first.word) || DIRECTIONALS.has(first.word));
+    adjoining.length > 0 && (!streetEnd.isComplete || resemblesStreet(adjoining));
   return [...listReadingsWithState(tokens, !postcodeToken), ...listReadingsWithoutState(tokens)]
     .filter(({ city }) => !continuesStreet || city.length === 0 || city[0] === first)
     .map(({ city, states }) => ({
       cityKey: getCityKey(city),
       isCityDistinct: !continuesStreet,
+      skipsWords: city.length > 0 && city[0] !== first,
       endsInCity: city.length > 0 && city.at(-1) === tail.at(-1),
       states,
       postcode: postcodeToken?.text ?? null,

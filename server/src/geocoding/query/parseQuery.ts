@@ -2,8 +2,8 @@ import { COSTS } from "../matching/costs";
 import { findStateCode } from "../postalData";
 import { getRangeEnds, parseHouseNumber, type HouseNumber } from "../text/houseNumber";
 import { listStreetNames, readHighway, type StreetName } from "../text/streetName";
-import type { Token } from "../text/tokenize";
-import { COMMON_SUFFIXES, DIRECTIONALS, SUFFIXES } from "../text/vocabulary";
+import { createToken, type Token } from "../text/tokenize";
+import { COMMON_SUFFIXES, DIRECTIONALS, FINAL_SUFFIXES, SUFFIXES } from "../text/vocabulary";
 import { parseLocality, type Locality } from "./parseLocality";
 
 /** One reading of a whole query. The data, not the parser, decides which reading is right. */
@@ -39,6 +39,16 @@ function findLeadingLocality(tokens: Token[], streetStart: number): Token[] {
     : [];
 }
 
+function isCompleteName({
+  predirectional,
+  baseTokens,
+  type,
+  postdirectional,
+}: StreetName): boolean {
+  const isGridStreet = predirectional !== null && postdirectional !== null;
+  return FINAL_SUFFIXES.has(type ?? "") || isGridStreet || readHighway(baseTokens) !== null;
+}
+
 /** Lists each street that can begin at index `start`, with each reading of what follows it. */
 function listStreetReadings(tokens: Token[], start: number): StreetReading[] {
   const readings: StreetReading[] = [];
@@ -56,7 +66,7 @@ function listStreetReadings(tokens: Token[], start: number): StreetReading[] {
     if (endsInsideHighway) continue;
 
     const streetNames = listStreetNames(span);
-    const isComplete = streetNames.some((name) => name.type ?? name.postdirectional);
+    const isComplete = streetNames.some(isCompleteName);
     const tail = next ? tokens.slice(end) : findLeadingLocality(tokens, start);
     for (const locality of parseLocality(tail, { segment, isComplete })) {
       readings.push({ streetNames, locality, endsInStreet: !next });
@@ -161,10 +171,22 @@ function listStreets(tokens: Token[]): Interpretation[] {
     .map((reading) => createNumberless(reading, []));
 }
 
+/** "915E 2100S" becomes "915 E 2100 S". */
+function detachDirectionals(tokens: Token[]): Token[] {
+  return tokens.flatMap((token) => {
+    const parts = /^(\d+)([nsew]|[ns][ew])$/.exec(token.text)?.slice(1);
+    return parts?.map((text) => createToken(text, token.segment)) ?? token;
+  });
+}
+
 /** Lists the plausible readings of `tokens` as an address, an intersection or a street. */
 export function parseQuery(tokens: Token[]): Interpretation[] {
-  return [...listAddresses(tokens), ...listIntersections(tokens), ...listStreets(tokens)].slice(
-    0,
-    MAX_INTERPRETATION_COUNT,
-  );
+  const detached = detachDirectionals(tokens);
+  return (detached.length > tokens.length ? [tokens, detached] : [tokens])
+    .flatMap((variant) => [
+      ...listAddresses(variant),
+      ...listIntersections(variant),
+      ...listStreets(variant),
+    ])
+    .slice(0, MAX_INTERPRETATION_COUNT);
 }

@@ -9,6 +9,7 @@ const UNIT_IDENTIFIER = String.raw`(?:[a-z]{0,2}-?\d{1,4}(?:-?[a-z]{1,2}\d*|-\d+
 const NOISE_PATTERNS = [
   /(?<!\S)\S+@\S+\.\S+|\b(?:https?:\/\/|www\.)\S+/g,
   /(?:\+?\b1[ .-]?)?(?:\(\d{3}\)|\b\d{3})[ .-]?\d{3}[ .-]\d{4}\b(?:\s*(?:x|ext\.?)\s*\d+)?|\+?\b1?\d{10}\b/g,
+  /\b\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m)\b|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b\d{1,2}\/\d\d\b/g,
   /\b(?:p\.? ?o\.?|post office) box\s*#?\s*\d+/g,
   // "FL 33101" is Florida, and "RM 620" is a Texas highway.
   new RegExp(
@@ -18,13 +19,14 @@ const NOISE_PATTERNS = [
   /\b(?:apartment|apt|suite|unit|bldg)[ .#]+(?:\d+|[a-z]{2}|rear|front|upper|lower|main)\b/g,
   /\b(?:\d+(?:st|nd|rd|th)|first|second|third|fourth|fifth|ground|top) (?:floor|flr|fl)\b(?! +\d{5})/g,
   /# *[a-z\d-]*/g,
-  /\b(?:apartment|apt|suite|ste|unit|bldg)\W*$/g,
+  // A designator at the end of the query is unfinished, or still lacks its number.
+  /\b(?:apartment|apt?|su|suite?|sui|ste|unit?|bldg?)\W*$/g,
   /\b(?:united states(?: of america)?|usa|u\.s\.a\.?|estados unidos)(?= *(?:$|[,\n•|]))|(?<=[, \n])u\.?s\.?\W*$/g,
   /(?<=,)[a-z .]+ (?:county|parish)(?= *,)/g,
   /^\W*(?:the )?(?:corner|intersection) of\b/g,
 ];
 
-/** Removes remarks in brackets, units, phone numbers, links and the country from `query`. */
+/** Removes remarks in brackets, units, phone numbers, times, dates, links and the country from `query`. */
 export function removeNoise(query: string): string {
   const text = NOISE_PATTERNS.reduce(
     (remainder, pattern) => remainder.replace(pattern, ","),

@@ -45,3 +45,9 @@ export function isSameHouseNumber(typed: HouseNumber, stored: HouseNumber): bool
   if (getRangeEnds(typed.label).length > 0 || getRangeEnds(stored.label).length > 0) return false;
   return typed.label.replace("-", "") === stored.label.replace("-", "");
 }
+
+/** True if the value of `stored` tells where `typed` is. That of the range "12-14" does not. */
+export function hasSameNumbering(typed: HouseNumber, stored: HouseNumber): boolean {
+  const isRange = !typed.label.includes("-") && getRangeEnds(stored.label).length > 0;
+  return typed.prefix === stored.prefix && !isRange;
+}

@@ -64,8 +64,33 @@ function isDirectional(token: Token | undefined): token is Token {
   return token !== undefined && DIRECTIONALS.has(token.word);
 }
 
+/** Returns "northeast" for "north", "east", and null for any pair that is not a quadrant. */
+function joinQuadrant([first, second]: Token[]): Token | null {
+  const word = `${first?.word}${second?.word}`;
+  return first && DIRECTIONALS.has(word) ? { ...first, text: word, word } : null;
+}
+
+/** Drops the suffix that some add to a grid street ("400 S St") or a highway ("FM 1960 Rd"). */
+function dropRedundantSuffix(tokens: Token[]): Token[] {
+  const isGridStreet = /(^| )\d+ (north|south|east|west) street$/.test(joinWithSpaces(tokens));
+  if (isGridStreet) return tokens.slice(0, -1);
+  const index = tokens.findLastIndex(({ word }) => word === "road" || word === "highway");
+  const start = isDirectional(tokens[0]) ? 1 : 0;
+  return index > 0 && readHighway(tokens.slice(start, index)) ? tokens.toSpliced(index, 1) : tokens;
+}
+
 /** Lists every way to divide `tokens`. The most divided, and most likely, comes first. */
-export function listStreetNames(tokens: Token[]): StreetName[] {
+export function listStreetNames(allTokens: Token[]): StreetName[] {
+  const tokens = dropRedundantSuffix(allTokens);
+  const trailingQuadrant = tokens.length > 3 && joinQuadrant(tokens.slice(-2));
+  const leadingQuadrant = tokens.length > 3 && joinQuadrant(tokens);
+  return [
+    ...divideName(trailingQuadrant ? [...tokens.slice(0, -2), trailingQuadrant] : tokens),
+    ...(leadingQuadrant ? divideName([leadingQuadrant, ...tokens.slice(2)]) : []),
+  ];
+}
+
+function divideName(tokens: Token[]): StreetName[] {
   const names: StreetName[] = [];
   const last = tokens.at(-1);
   const isLettered =

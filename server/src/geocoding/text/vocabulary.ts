@@ -28,6 +28,12 @@ export const COMMON_SUFFIXES = new Set(
   ),
 );
 
+/** After one of these, the name of a street is almost always over. */
+export const FINAL_SUFFIXES = new Set([
+  ...COMMON_SUFFIXES,
+  ..."trail loop pike turnpike plaza square crossing expressway freeway".split(" "),
+]);
+
 /** Spellings that the USPS table lacks, with the Spanish abbreviations that TIGER uses. */
 const SYNONYMS: Record<string, string> = {
   // "St" is both "Street" and "Saint", so the two share a canonical word.

@@ -11,6 +11,7 @@ import {
   getStateScope,
   NATION_SCOPE,
 } from "../../geocoding/scopes";
+import { getBusinessKey } from "../../geocoding/text/businessName";
 import { parseHouseNumber } from "../../geocoding/text/houseNumber";
 import { getStreetKey, listIndexedStreetNames } from "../../geocoding/text/streetName";
 import { tokenize } from "../../geocoding/text/tokenize";
@@ -18,7 +19,7 @@ import { DIRECTIONALS } from "../../geocoding/text/vocabulary";
 import type { Area } from "./AreaResolver";
 import { CopyBuffer } from "./CopyBuffer";
 import { formatStreetName } from "./formatNames";
-import { parseSourceHouseNumbers } from "./parseSourceHouseNumbers";
+import { addRangeEnds, parseSourceHouseNumbers } from "./parseSourceHouseNumbers";
 import type { AddressRecord, SourceSegment } from "./sourceRecord";
 
 interface IndexedName {
@@ -66,6 +67,7 @@ export class RecordStager {
   private readonly streets: CopyBuffer;
   private readonly points: CopyBuffer;
   private readonly segments: CopyBuffer;
+  private readonly businesses: CopyBuffer;
   /**
    * An id is a hash of what defines the street. It is the same in every build, so a request that
    * spans the replacement of the index never reads another street's points.
@@ -79,6 +81,7 @@ export class RecordStager {
     this.streets = new CopyBuffer(client, "staged_street");
     this.points = new CopyBuffer(client, "staged_point");
     this.segments = new CopyBuffer(client, "staged_segment");
+    this.businesses = new CopyBuffer(client, "staged_business");
   }
 
   get isFull(): boolean {
@@ -89,7 +92,11 @@ export class RecordStager {
   add(record: AddressRecord, area: Area): void {
     const streetId = this.addStreet(record, area);
     if (record.kind === "point") {
-      for (const { value, label } of listHouseNumbers(record.houseNumber)) {
+      const houseNumbers = addRangeEnds(listHouseNumbers(record.houseNumber), area.postcode);
+      const businessKey = record.businessName && getBusinessKey(tokenize(record.businessName));
+      if (businessKey && houseNumbers[0])
+        this.businesses.add(streetId, businessKey, houseNumbers[0].label);
+      for (const { value, label } of houseNumbers) {
         this.points.add(streetId, record.lat, record.lon, value, label);
       }
       return;
@@ -102,7 +109,8 @@ export class RecordStager {
   }
 
   async flush(): Promise<void> {
-    for (const buffer of [this.streets, this.points, this.segments]) await buffer.flush();
+    for (const buffer of [this.streets, this.points, this.segments, this.businesses])
+      await buffer.flush();
   }
 
   private addStreet(

@@ -13,7 +13,7 @@ import { formatCount, formatSkippedCounts, stageSources, type ImportSummary } fr
 
 export interface AddressIndexOptions {
   databaseUrl: string;
-  /** Reading it needs osmium-tool. Without it, the index has no boundaries and no roads from OSM. */
+  /** Sorted by type and id, as published extracts are. Reading it needs osmium-tool. */
   osmFile?: string;
   /** Files, zip archives or directories. */
   openAddressesPaths?: string[];

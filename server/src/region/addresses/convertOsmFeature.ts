@@ -55,6 +55,7 @@ function convertAddress(geometry: Geometry, tags: OsmTags): SourceRecord[] {
     {
       kind: "point",
       houseNumber,
+      businessName: tags.name,
       street: tags["addr:street"] ?? tags["addr:place"] ?? "",
       city: tags["addr:city"],
       state: tags["addr:state"],

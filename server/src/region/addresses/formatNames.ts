@@ -25,7 +25,13 @@ export function formatName(text: string): string {
 
 /** Writes a street as USPS does: "WEST 26 STREET" becomes "W 26th St". */
 export function formatStreetName(text: string): string {
-  const formatted = formatName(text);
+  // Some sources append the unit or the city to the street.
+  const formatted = formatName(
+    text.replace(
+      /(;|,(?!\s*([NSEW.]{1,4}|Jr\b.*)$)|\s(#|(suite|ste|apt|unit)\.?\s+\w?\d)).*/is,
+      "",
+    ),
+  );
   const words = formatted.split(" ");
   const [name] = listStreetNames(tokenize(formatted));
   if (!name) return "";

@@ -18,6 +18,7 @@ export const CREATE_STAGING_TABLES = `
   CREATE TEMPORARY TABLE staged_point (
     street_id bigint, lat float8, lon float8, value int, label text COLLATE "C"
   );
+  CREATE TEMPORARY TABLE staged_business (street_id bigint, name text COLLATE "C", house_number text);
   CREATE TEMPORARY TABLE staged_segment (
     street_id bigint, prefix text, from_value int, to_value int, side text, line text COLLATE "C"
   );`;
@@ -57,6 +58,18 @@ export const BUILD_STEPS: [description: string, statement: string][] = [
     CREATE INDEX ON ${BUILD_SCHEMA}.name (scope, reverse(name)) INCLUDE (name);`,
   ],
   [
+    "businesses",
+    `CREATE TABLE ${BUILD_SCHEMA}.business AS
+      SELECT scope, name, street_id, house_number FROM (
+        SELECT scope COLLATE "C" AS scope, name, street_id, house_number,
+          count(*) OVER (PARTITION BY scope, name) AS branch_count
+        FROM (SELECT DISTINCT * FROM staged_business) business
+        JOIN distinct_street ON id = street_id, json_array_elements_text(scopes) scope
+      ) scoped
+      WHERE branch_count = 1 OR NOT starts_with(scope, '${WIDE_SCOPE_PREFIX}');
+    CREATE INDEX ON ${BUILD_SCHEMA}.business (scope, name);`,
+  ],
+  [
     "address points",
     // Units and overlapping sources repeat an address. The point with the median latitude is kept.
     `CREATE TABLE ${BUILD_SCHEMA}.point AS
@@ -79,6 +92,7 @@ export const BUILD_STEPS: [description: string, statement: string][] = [
   [
     "statistics",
     `CREATE TABLE ${BUILD_SCHEMA}.format AS SELECT ${INDEX_FORMAT_VERSION} AS version;
-    ANALYZE ${BUILD_SCHEMA}.street, ${BUILD_SCHEMA}.name, ${BUILD_SCHEMA}.point, ${BUILD_SCHEMA}.segment;`,
+    ANALYZE ${BUILD_SCHEMA}.street, ${BUILD_SCHEMA}.name, ${BUILD_SCHEMA}.business;
+    ANALYZE ${BUILD_SCHEMA}.point, ${BUILD_SCHEMA}.segment;`,
   ],
 ];

@@ -1,11 +1,12 @@
-import { execFile, spawn } from "node:child_process";
+import { spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import { text } from "node:stream/consumers";
-import { promisify } from "node:util";
+
 import type { Feature, Geometry } from "geojson";
 
+import { runProgram } from "../runProgram";
 import {
   convertOsmFeature,
   LOCALITY_FILTERS,
@@ -14,31 +15,13 @@ import {
 } from "./convertOsmFeature";
 import type { Source, SourceRecord } from "./sourceRecord";
 
-async function runOsmium(...args: string[]): Promise<string> {
-  try {
-    return (await promisify(execFile)("osmium", args)).stdout.trim();
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== "ENOENT") throw error;
-    throw new Error("osmium is not on PATH. Install osmium-tool.");
-  }
-}
-
-/** `osmium export` needs sorted input. Sorting holds the file in memory, so it is skipped if possible. */
-async function sortIfNeeded(osmFile: string, workDirectory: string): Promise<string> {
-  const isSorted = await runOsmium("fileinfo", "--extended", "--get=data.objects_ordered", osmFile);
-  if (isSorted === "yes") return osmFile;
-  const sortedFile = path.join(workDirectory, "sorted.osm.pbf");
-  await runOsmium("sort", osmFile, "--output", sortedFile);
-  return sortedFile;
-}
-
 async function* exportFeatures(
   osmFile: string,
   filters: string[],
   workDirectory: string,
 ): AsyncGenerator<Feature<Geometry, OsmTags>> {
   const filteredFile = path.join(workDirectory, "filtered.osm.pbf");
-  await runOsmium(
+  await runProgram("osmium", [
     "tags-filter",
     osmFile,
     ...filters,
@@ -46,13 +29,13 @@ async function* exportFeatures(
     "--overwrite",
     "--output",
     filteredFile,
-  );
+  ]);
   const child = spawn("osmium", [
     "export",
     filteredFile,
     "--output-format=geojsonseq",
     "--format-option=print_record_separator=false",
-    `--index-type=sparse_file_array`,
+    "--index-type=sparse_file_array",
   ]);
   const completion = Promise.all([once(child, "close"), text(child.stderr)]);
   try {
@@ -73,19 +56,18 @@ async function* readRecords(
   }
 }
 
-/** Yields the boundaries and towns of `osmFile`, then its address points and named roads. */
+/** Yields the boundaries and towns of `osmFile`, which must be sorted, then its addresses and roads. */
 export async function* readOsm(osmFile: string, workDirectory: string): AsyncGenerator<Source> {
-  const sortedFile = await sortIfNeeded(osmFile, workDirectory);
   yield {
     name: `${osmFile} (boundaries)`,
-    records: readRecords(exportFeatures(sortedFile, LOCALITY_FILTERS, workDirectory), [
+    records: readRecords(exportFeatures(osmFile, LOCALITY_FILTERS, workDirectory), [
       "boundary",
       "settlement",
     ]),
   };
   yield {
     name: osmFile,
-    records: readRecords(exportFeatures(sortedFile, STREET_FILTERS, workDirectory), [
+    records: readRecords(exportFeatures(osmFile, STREET_FILTERS, workDirectory), [
       "point",
       "segment",
     ]),

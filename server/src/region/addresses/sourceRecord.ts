@@ -13,6 +13,8 @@ export interface SourceAddress {
 export interface SourcePoint extends SourceAddress, Coordinate {
   kind: "point";
   houseNumber: string;
+  /** The shop, office or building at the address. */
+  businessName?: string;
 }
 
 /** A stretch of a street's center line, with the house numbers on one side of it if they are known. */
