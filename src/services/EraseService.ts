@@ -3,6 +3,9 @@ import { INITIAL_SYNC_STATE } from "../storage/StoredSyncState";
 import type { Ledger } from "./ledger/Ledger";
 import type { SyncService } from "./sync/SyncService";
 
+/** `device` follows an erasure made elsewhere, and spares a log that was started in iCloud since. */
+export type EraseScope = "everywhere" | "device";
+
 interface Dependencies extends Pick<Adapters, "clock" | "files"> {
   ledger: Ledger;
   sync: SyncService;
@@ -15,13 +18,13 @@ export class EraseService {
   constructor(private readonly dependencies: Dependencies) {}
 
   /** Resolves when the device is empty. iCloud is erased by the next sync, before anything else. */
-  async deleteAllData(): Promise<void> {
+  async deleteAllData(scope: EraseScope = "everywhere"): Promise<void> {
     const { deviceServices, files, ledger, sync } = this.dependencies;
     // Exported files go first: after the ledger, no screen is left from which to try again.
     await files.deleteExportedFiles();
     await ledger.runExclusive(async () => {
       try {
-        await this.requestICloudErasure();
+        await this.resetSyncState(scope);
         await ledger.eraseAll();
       } finally {
         sync.cancelRun();
@@ -32,7 +35,7 @@ export class EraseService {
   }
 
   /** Stored before the ledger is erased, so that no crash lets iCloud's copy return. */
-  private async requestICloudErasure(): Promise<void> {
+  private async resetSyncState(scope: EraseScope): Promise<void> {
     const { clock, sync } = this.dependencies;
     const { link, pendingErasures } = await sync.state.get();
     const erasure = {
@@ -42,7 +45,7 @@ export class EraseService {
     };
     await sync.state.update({
       ...INITIAL_SYNC_STATE,
-      pendingErasures: [...pendingErasures, erasure],
+      pendingErasures: scope === "everywhere" ? [...pendingErasures, erasure] : pendingErasures,
     });
   }
 }

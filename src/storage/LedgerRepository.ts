@@ -58,6 +58,10 @@ export class LedgerRepository {
     return result as ReadResult<T>;
   }
 
+  isCached(key: string): boolean {
+    return this.reads.has(key);
+  }
+
   /** Rejects unless the document is usable, so that one which is not can never be overwritten. */
   async readForWrite<T extends Collections>(
     descriptor: DocumentDescriptor<T>,

@@ -1,5 +1,9 @@
 import { Screen } from "../../components/ui";
 import { AboutSection } from "./AboutSection";
+import { BackupSection } from "./BackupSection";
+import { DamageSection } from "./DamageSection";
+import { DeleteSection } from "./DeleteSection";
+import { ICloudSection } from "./ICloudSection";
 import { RateSection } from "./RateSection";
 import { SubscriptionSection } from "./SubscriptionSection";
 
@@ -7,9 +11,13 @@ import { SubscriptionSection } from "./SubscriptionSection";
 export function SettingsScreen() {
   return (
     <Screen largeTitle="Settings">
+      <DamageSection />
       <RateSection />
+      <ICloudSection />
+      <BackupSection />
       <SubscriptionSection />
       <AboutSection />
+      <DeleteSection />
     </Screen>
   );
 }

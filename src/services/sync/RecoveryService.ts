@@ -1,33 +1,64 @@
+import { createStore } from "zustand/vanilla";
+
 import type { DocumentProblem } from "../../domain/LedgerError";
 import { mergeRecords } from "../../domain/records/merge";
+import type { VehicleRecord } from "../../domain/records/profile";
+import type { Collections } from "../../domain/records/version";
 import type { CloudRecord, Sync } from "../../platform/sync";
-import type { DocumentRecords } from "../../storage/documents";
+import {
+  GEOMETRY_KEY_PREFIX,
+  PROFILE_DOCUMENT,
+  type DocumentRecords,
+} from "../../storage/documents";
 import type { Ledger } from "../ledger/Ledger";
 import { decodeEntries, getDocumentKey, groupByDocument } from "./cloudRecords";
 import { reviveVehicles } from "./reviveVehicles";
 import type { SyncService } from "./SyncService";
 
-export interface UnusableDocument {
+interface UnusableDocument {
   key: string;
   problem: DocumentProblem;
 }
 
+/** Its version loses to any real one that sync or a backup delivers later. */
+function createPlaceholderVehicle(id: string, index: number): VehicleRecord {
+  return {
+    id,
+    modifiedAt: 0,
+    deviceId: "",
+    revision: 0,
+    name: `Vehicle ${index + 1}`,
+    plateNote: "",
+    archived: false,
+    placedInServiceDate: null,
+    createdAt: index,
+    isDeleted: false,
+  };
+}
+
 /** Finds the documents that cannot be used, and rebuilds damaged ones when the user asks. */
 export class RecoveryService {
+  readonly store = createStore<{ unusableDocuments: UnusableDocument[] }>(() => ({
+    unusableDocuments: [],
+  }));
+
   constructor(
     private readonly ledger: Ledger,
     private readonly sync: SyncService,
     private readonly transport: Sync,
   ) {}
 
-  /** Reads the whole ledger. */
-  async listUnusableDocuments(): Promise<UnusableDocument[]> {
+  /** Publishes the unusable documents. Geometry is large, so only what was read already is checked. */
+  async scanDocuments(): Promise<UnusableDocument[]> {
     const { repository } = this.ledger;
     const documents: UnusableDocument[] = [];
     for (const descriptor of await repository.listDocuments()) {
+      const { key } = descriptor;
+      if (key.startsWith(GEOMETRY_KEY_PREFIX) && !repository.isCached(key)) continue;
       const { status } = await repository.read(descriptor);
-      if (status !== "ready") documents.push({ key: descriptor.key, problem: status });
+      if (status !== "ready") documents.push({ key, problem: status });
     }
+    this.store.setState({ unusableDocuments: documents });
     return documents;
   }
 
@@ -35,9 +66,7 @@ export class RecoveryService {
   async recoverFromICloud(): Promise<number> {
     const { link } = await this.sync.state.get();
     if (!link) return 0;
-    const damagedKeys = (await this.listUnusableDocuments())
-      .filter(({ problem }) => problem === "damaged")
-      .map(({ key }) => key);
+    const damagedKeys = await this.listDamagedKeys();
 
     const records: CloudRecord[] = [];
     let changeToken: string | null = null;
@@ -61,6 +90,18 @@ export class RecoveryService {
     return documents.length;
   }
 
+  /** Replaces each damaged document with an empty one. A profile gets a vehicle for each that has days. */
+  async setAsideDamaged(): Promise<void> {
+    const { ledger } = this;
+    const { days } = await ledger.loadMonths(await ledger.listMonths());
+    const vehicles = [...new Set(days.map((day) => day.vehicleId))].map(createPlaceholderVehicle);
+    for (const descriptor of await ledger.repository.listDocuments()) {
+      const records: Collections = descriptor.key === PROFILE_DOCUMENT.key ? { vehicles } : {};
+      await ledger.runExclusive(() => this.replaceIfDamaged({ descriptor, records }));
+    }
+    void this.sync.synchronize();
+  }
+
   /** The damaged text stays on the device. Call it only inside `Ledger.runExclusive`. */
   async replaceIfDamaged({ descriptor, records }: DocumentRecords): Promise<void> {
     const { repository } = this.ledger;
@@ -74,5 +115,13 @@ export class RecoveryService {
     const document = { revision: 1, records: mergeRecords(descriptor.emptyRecords, records, 1) };
     await repository.replaceDamaged(descriptor, document);
     await this.ledger.commitDocument(descriptor, document);
+    this.store.setState(({ unusableDocuments }) => ({
+      unusableDocuments: unusableDocuments.filter((unusable) => unusable.key !== key),
+    }));
+  }
+
+  private async listDamagedKeys(): Promise<string[]> {
+    const documents = await this.scanDocuments();
+    return documents.filter(({ problem }) => problem === "damaged").map(({ key }) => key);
   }
 }

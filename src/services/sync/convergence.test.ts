@@ -48,7 +48,9 @@ const USER_EDITS = {
     if (deletion) await device.services.stops.restore(deletion);
   },
   moveStop: applyToItem(listStops, ({ stops }, stop, choice) => stops.move(stop, choice % 3)),
-  setTime: applyToItem(listStops, ({ stops }, stop, choice) => stops.setArrivalMinute(stop, choice)),
+  setTime: applyToItem(listStops, ({ stops }, stop, choice) =>
+    stops.setArrivalMinute(stop, choice),
+  ),
   setTag: applyToItem(listLegs, ({ legs }, leg) => legs.edit(leg, { tag: "personal" })),
   setNote: applyToItem(listLegs, ({ legs }, leg, choice) => legs.edit(leg, { note: `${choice}` })),
   typeMiles: applyToItem(listLegs, ({ legs }, leg, choice) =>
@@ -100,7 +102,10 @@ const OTHER_EVENTS = {
   },
   /** Another device edits and syncs between two requests of this one. */
   async raceOtherDevice(device, choice, history) {
-    const other = pickItem(history.devices.filter((candidate) => candidate !== device), choice);
+    const other = pickItem(
+      history.devices.filter((candidate) => candidate !== device),
+      choice,
+    );
     const editingDevice = choice % 3 === 0 ? device : other;
     device.fakes.sync.beforeRequest = async (requestName) => {
       if (requestName !== "saveRecords") return;
@@ -114,7 +119,9 @@ const OTHER_EVENTS = {
 };
 
 const listStopRecords = (device) =>
-  Object.values(device.services.ledger.store.getState().months).flatMap((month) => month.records.stops);
+  Object.values(device.services.ledger.store.getState().months).flatMap(
+    (month) => month.records.stops,
+  );
 
 async function applyEvent(device, name, choice, history) {
   if (name in OTHER_EVENTS) return OTHER_EVENTS[name](device, choice, history);
