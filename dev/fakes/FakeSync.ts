@@ -44,6 +44,10 @@ export class FakeSync implements Sync {
     this.setAccountId(null);
   }
 
+  setFailure(failure: SyncFailure | null): void {
+    this.failure = failure;
+  }
+
   async getAccount(): Promise<SyncAccount> {
     const { accountId } = this;
     return accountId === null ? { status: "signedOut" } : { status: "signedIn", accountId };

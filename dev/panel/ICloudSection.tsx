@@ -15,7 +15,7 @@ const FAILURE_OPTIONS = [
 
 export function ICloudSection({ adapters: { sync }, services }: DevSession) {
   function setFailure(option: SyncFailure["code"] | "working") {
-    sync.failure = option === "working" ? null : { code: option };
+    sync.setFailure(option === "working" ? null : { code: option });
     void services.sync.synchronize();
   }
 
