@@ -14,6 +14,7 @@ import { useAllowances } from "../../store/useAllowances";
 import { LegMap } from "./LegMap";
 import { LegStatusNotice } from "./LegStatusNotice";
 import { LegSummary } from "./LegSummary";
+import { LegTitle } from "./LegTitle";
 import { ManualMilesField } from "./ManualMilesField";
 import { PurposeField } from "./PurposeField";
 import { RouteList } from "./RouteList";
@@ -41,7 +42,7 @@ export function LegEditor({ day, leg, startsManual }: LegEditorProps) {
 
   return (
     <Screen
-      title={`${leg.from.label} → ${leg.to.label}`}
+      headerCenter={<LegTitle leg={leg} />}
       scrollViewRef={scrollViewRef}
       footer={
         <>

@@ -28,7 +28,7 @@ async function openLeg(leg, params = {}) {
   act(() =>
     router.push({ pathname: "/leg", params: { date: leg.to.date, legId: leg.id, ...params } }),
   );
-  await screen.findByRole("heading", { name: `${leg.from.label} → ${leg.to.label}` });
+  await screen.findByRole("heading", { name: `${leg.from.label} to ${leg.to.label}` });
 }
 
 async function openReadyLeg(params) {

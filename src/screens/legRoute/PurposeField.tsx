@@ -7,6 +7,8 @@ import { useRecentDays } from "../../store/ledgerHooks";
 import type { LegSectionProps } from "./legSectionProps";
 
 const MAX_SUGGESTION_COUNT = 6;
+/** What fits on the narrowest phone. */
+const CHARACTERS_PER_LINE = 24;
 
 export function PurposeField({ leg, form, isEditable }: LegSectionProps) {
   const recentDays = useRecentDays();
@@ -29,6 +31,7 @@ export function PurposeField({ leg, form, isEditable }: LegSectionProps) {
         placeholder={leg.tag === "business" ? "Purpose of this drive" : "Note (optional)"}
         characterLimit={MAX_NOTE_LENGTH}
         multiline
+        numberOfLines={Math.floor(fieldProps.value.length / CHARACTERS_PER_LINE) + 1}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         editable={isEditable}

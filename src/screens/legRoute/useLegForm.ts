@@ -26,7 +26,7 @@ export function useLegForm(leg: Leg, startsManual: boolean) {
     ...draft,
     miles: isManualOpen ? draft.miles : undefined,
   });
-  const isManual = leg.routeSource === "manual" || (isManualOpen && texts.miles.trim() !== "");
+  const isManual = leg.routeSource === "manual" || edit.route !== undefined;
 
   function applyChoice(choose: () => Promise<void>, onStored?: () => void) {
     haptics.playFeedback("selection");
