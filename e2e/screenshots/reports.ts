@@ -1,0 +1,33 @@
+import type { ScreenState } from "../support/screenState";
+
+const REPORTS = { scenario: "subscriber", path: "/reports" } as const;
+const JANUARY = "2027-01-12T16:30:00-06:00";
+
+export const states: ScreenState[] = [
+  { ...REPORTS, name: "reports-month" },
+  ...["Week", "Year", "Custom"].map((name): ScreenState => ({
+    ...REPORTS,
+    name: `reports-${name.toLowerCase()}`,
+    prepare: (page) => page.getByRole("radio", { name }).click(),
+  })),
+  { ...REPORTS, name: "reports-empty", scenario: "empty" },
+  { ...REPORTS, name: "reports-january", now: JANUARY },
+  {
+    ...REPORTS,
+    name: "reports-export-warning",
+    now: JANUARY,
+    async prepare(page) {
+      await page.getByRole("button", { name: "Share CSV" }).click();
+      await page.getByText("Before you share").waitFor();
+    },
+  },
+  {
+    ...REPORTS,
+    name: "reports-incomplete",
+    async prepare(page) {
+      await page.evaluate(() => dev.adapters.storage.setItem("ledger/month/2026-03", "{"));
+      await page.getByRole("radio", { name: "Year" }).click();
+      await page.getByText("This report is incomplete").waitFor();
+    },
+  },
+];

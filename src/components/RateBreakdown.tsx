@@ -1,0 +1,61 @@
+import { View } from "react-native";
+
+import { getMonthKey, getYear } from "../domain/dates";
+import {
+  formatDate,
+  formatDollarChange,
+  formatDollars,
+  formatMiles,
+  formatRate,
+} from "../domain/format";
+import type { RateLine, Report } from "../domain/report";
+import { Card, Text } from "./ui";
+
+/** `Jan–Jun`, `Jul`, or with years where the report spans several. */
+function formatLineDates({ firstDate, lastDate }: RateLine, { period }: Report): string {
+  const pattern = getYear(period.startDate) === getYear(period.endDate) ? "MMM" : "MMM yyyy";
+  const firstMonth = formatDate(firstDate, pattern);
+  return getMonthKey(firstDate) === getMonthKey(lastDate)
+    ? firstMonth
+    : `${firstMonth}–${formatDate(lastDate, pattern)}`;
+}
+
+/** Miles × rate at each rate of `report`, with the rounding that makes them add up to its deduction. */
+export function RateBreakdown({ report }: { report: Report }) {
+  if (report.rateLines.length === 0) return null;
+  return (
+    <Card className="gap-2">
+      {report.rateLines.map((line) => (
+        <BreakdownLine
+          key={`${line.rateMills} ${line.isEstimate}`}
+          label={`${formatLineDates(line, report)} · ${formatMiles(line.businessTenths)} mi × ${formatRate(line.rateMills)}${line.isEstimate ? " (estimate)" : ""}`}
+          amount={formatDollars(line.amountCents)}
+        />
+      ))}
+      {report.roundingCents !== 0 && (
+        <BreakdownLine
+          label="Rounding each day to the cent"
+          amount={formatDollarChange(report.roundingCents)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function BreakdownLine({ label, amount }: { label: string; amount: string }) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${amount}`}
+      className="flex-row items-center gap-3"
+    >
+      <Text variant="caption" tone="secondary" isTabular className="flex-1">
+        {label}
+      </Text>
+      <Text variant="label" isTabular className="font-normal">
+        {amount}
+      </Text>
+    </View>
+  );
+}
