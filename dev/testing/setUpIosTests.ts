@@ -2,6 +2,12 @@ import "react-native-gesture-handler/jestSetup";
 
 import { configure } from "@testing-library/react-native";
 
+// The real sheet needs shared values that expo-router's Reanimated mock does not provide.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
+
 configure({ asyncUtilTimeout: 10_000 });
 
 // expo-router's drawer triggers this deprecation warning when it is imported.
