@@ -7,6 +7,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { ToastHost } from "../../components/ui/ToastHost";
 import { useThemeColors, useThemeScheme } from "../../theme/useThemeColors";
+import { LaunchGate } from "./LaunchGate";
+import { OnboardingGate } from "./OnboardingGate";
 
 /** These slide up but remain stack cards: a native modal would cover the sheets and toasts. */
 const SLIDE_UP_ROUTE_NAMES = ["add-stop", "place", "subscription"];
@@ -24,15 +26,21 @@ export function RootLayout() {
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="auto" />
         <PortalProvider>
-          <Stack
-            screenOptions={({ route }) => ({
-              headerShown: false,
-              animation: SLIDE_UP_ROUTE_NAMES.includes(route.name)
-                ? "slide_from_bottom"
-                : "default",
-              animationDuration: 280,
-            })}
-          />
+          <LaunchGate>
+            <Stack
+              screenLayout={({ route, children }) => (
+                <OnboardingGate routeName={route.name}>{children}</OnboardingGate>
+              )}
+              screenOptions={({ route }) => ({
+                headerShown: false,
+                animation: SLIDE_UP_ROUTE_NAMES.includes(route.name)
+                  ? "slide_from_bottom"
+                  : "default",
+                animationDuration: 280,
+                gestureEnabled: route.name !== "onboarding",
+              })}
+            />
+          </LaunchGate>
         </PortalProvider>
         <ToastHost />
       </ThemeProvider>

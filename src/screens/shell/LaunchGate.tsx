@@ -1,0 +1,46 @@
+import DatabaseZap from "lucide-react-native/icons/database-zap";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { EmptyState, LoadingState } from "../../components/ui";
+import type { DocumentProblem } from "../../domain/LedgerError";
+import { loadServices } from "../../services/createServices";
+import { useLedger } from "../../store/ledgerHooks";
+import { useServices } from "../../store/ServicesContext";
+
+const PROBLEM_TEXTS: Record<DocumentProblem, { title: string; message: string }> = {
+  unreadable: {
+    title: "Couldn’t open your log",
+    message: "Nothing has been changed or erased. Try again, or restart your iPhone.",
+  },
+  damaged: {
+    title: "Part of your log is damaged",
+    message:
+      "Your vehicles and places couldn’t be read. Your days are still on this iPhone, so don’t delete the app.",
+  },
+  newerVersion: {
+    title: "Update Mileage Ledger",
+    message: "A newer version saved your log. Update from the App Store to open it.",
+  },
+};
+
+/** Renders `children` once the profile has been read. A failed read never leads to onboarding. */
+export function LaunchGate({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const status = useLedger((state) => state.status);
+  if (status === "ready") return children;
+  return (
+    <View className="flex-1 bg-canvas">
+      {status === "loading" ? (
+        <LoadingState label="Opening your log…" />
+      ) : (
+        <EmptyState
+          icon={DatabaseZap}
+          tone="warning"
+          {...PROBLEM_TEXTS[status]}
+          action={{ label: "Try again", onPress: () => void loadServices(services) }}
+        />
+      )}
+    </View>
+  );
+}
