@@ -20,6 +20,8 @@ const ADDRESSES_BY_POSTCODE: Record<string, string[]> = {
     "1|Twenty-First Street",
     "400|Doctor Martin Luther King Junior Boulevard",
     "8|Dayton Street",
+    "70|Gate 5 Road",
+    "412|West Street",
   ],
   "45502": ["412|North Alder Street", "500|Birch Street"],
   "41074": ["640|Main Street"],

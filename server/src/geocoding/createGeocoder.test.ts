@@ -84,6 +84,8 @@ describe("regional address forms", () => {
     ["9 B Mountainview Dr, Dayton", "9B Mountain View Dr, Dayton, OH 45402"],
     ["15 O’Brien Ct Dayton OH", "15 O'Brien Ct, Dayton, OH 45402"],
     ["704 Mc Kinley Av, Dayton", "704 McKinley Ave, Dayton, OH 45402"],
+    ["70 Gate 5 Rd Apt 4 Dayton OH", "70 Gate 5 Rd, Dayton, OH 45402"],
+    ["1 S Broadway Suite 200 St Louis MO", "1 S Broadway, Saint Louis, MO 63101"],
     ["One 21st St, Dayton", "1 Twenty-First St, Dayton, OH 45402"],
     ["400 MLK Blvd, Dayton", "400 Doctor Martin Luther King Junior Blvd, Dayton, OH 45402"],
     ["37-12 81st St, Jackson Heights, NY", "37-12 81st St, Jackson Heights, NY 11372"],
@@ -171,6 +173,7 @@ describe("what the data lacks", () => {
     ["a typo with nothing to confirm it", "9000 N Adler St, Dayton, OH"],
     ["streets that do not cross", "Main St & Wayne Ave, Dayton, OH"],
     ["a business at another address", "Acme Dental Co, 9 Nowhere Rd, Dayton, OH"],
+    ["a directional alone", "412 W, Dayton, OH"],
     ["a city alone", "Dayton, OH"],
     ["a number alone", "412"],
   ])("finds nothing for %s", async (_description, query) => {

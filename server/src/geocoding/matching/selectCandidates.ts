@@ -3,6 +3,7 @@ import type { Street } from "../AddressIndex";
 import { getDistanceM } from "../geometry";
 import type { Interpretation } from "../query/parseQuery";
 import type { StreetName } from "../text/streetName";
+import { DIRECTIONALS } from "../text/vocabulary";
 import { compareLocality, type LocalityContext } from "./compareLocality";
 import { compareStreetNames, type NameComparison, type Tolerance } from "./compareStreetNames";
 import { COSTS } from "./costs";
@@ -73,11 +74,18 @@ function isRuledOutBy({ name }: Candidate, rival: Candidate): boolean {
   return isRealExactName && name.cost > 0;
 }
 
-/** A bare word such as "Dayton" is a city more often than it is Dayton St. */
+/** Without a suffix, "Dayton" is a city and not Dayton St, and "N" is a directional and not N St. */
 function isBareWord({ interpretation, name }: Candidate): boolean {
+  if (name.type !== "omittedInQuery") return false;
   const { houseNumber, crossStreetNames, locality } = interpretation;
-  const isBareStreet = !houseNumber && crossStreetNames.length === 0;
-  return isBareStreet && name.type === "omittedInQuery" && !locality.cityKey;
+  if (crossStreetNames.length > 0) return false;
+  const [typed] = interpretation.streetNames;
+  const isBareDirectional =
+    typed?.baseTokens[0]?.text.length === 1 &&
+    DIRECTIONALS.has(typed.base) &&
+    !typed.predirectional &&
+    !typed.postdirectional;
+  return isBareDirectional || (!houseNumber && !locality.cityKey);
 }
 
 export function selectCandidates(

@@ -1,9 +1,13 @@
 import { foldText } from "../text/tokenize";
 
 const UNIT_DESIGNATORS =
-  "apartment|apt|suite|ste|unit|building|bldg|floor|flr|fl|room|rm|department|dept|lot|space|spc|trailer|trlr|hangar|hngr|office|ofc|slip|pmb|box|gate|door|level|number|no";
-/** "3B", "B-2", "B". */
-const UNIT_IDENTIFIER = String.raw`(?:[a-z]{0,2}-?\d{1,4}(?:-?[a-z]{1,2}\d*|-\d+)?|[a-z])`;
+  "apartment|apt|suite|ste|unit|building|bldg|flr|dept|spc|trlr|hngr|ofc|pmb";
+/** These also occur in the names of streets: "Gate 5 Rd". */
+const AMBIGUOUS_DESIGNATORS =
+  "floor|fl|room|rm|department|lot|space|trailer|hangar|office|slip|box|gate|door|level|number|no";
+const SHORT_SUFFIXES = "st|street|ave|avenue|rd|road|dr|drive|ct|ln|pl";
+/** What follows a designator: " 3B", ". #B-2", " No. 4". */
+const UNIT_IDENTIFIER = String.raw`(?:[ .#]+(?:no\.? *)?|(?=\d))(?:[a-z]{0,2}-?\d{1,4}(?:-?[a-z]{1,2}\d*|[-/]\d+)?|[a-z])\b`;
 
 /** Each match becomes a segment separator. Order matters: a phone number is not a unit. */
 const NOISE_PATTERNS = [
@@ -11,12 +15,16 @@ const NOISE_PATTERNS = [
   /(?:\+?\b1[ .-]?)?(?:\(\d{3}\)|\b\d{3})[ .-]?\d{3}[ .-]\d{4}\b(?:\s*(?:x|ext\.?)\s*\d+)?|\+?\b1?\d{10}\b/g,
   /\b\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m)\b|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b\d{1,2}\/\d\d\b/g,
   /\b(?:p\.? ?o\.?|post office) box\s*#?\s*\d+/g,
+  new RegExp(String.raw`\b(?:${UNIT_DESIGNATORS})${UNIT_IDENTIFIER}`, "g"),
   // "FL 33101" is Florida, and "RM 620" is a Texas highway.
   new RegExp(
-    String.raw`\b(?!fl\.? +\d{3}|(?<=\d )rm \d)(?:${UNIT_DESIGNATORS})(?:[ .#]+(?:no\.? *)?|(?=\d))${UNIT_IDENTIFIER}\b(?! (?:st|street|ave|avenue|rd|road)\b(?! [a-z]{3}))`,
+    String.raw`\b(?!fl\.? +\d{3}|(?<=\d )rm \d)(?:${AMBIGUOUS_DESIGNATORS})${UNIT_IDENTIFIER}(?! (?:${SHORT_SUFFIXES})\b)`,
     "g",
   ),
-  /\b(?:apartment|apt|suite|unit|bldg)[ .#]+(?:\d+|[a-z]{2}|rear|front|upper|lower|main)\b/g,
+  new RegExp(
+    String.raw`\b(?:apartment|apt|suite|unit|bldg)[ .#]+(?!(?:${SHORT_SUFFIXES})\b)(?:\d+|[a-z]{2}|rear|front|upper|lower)\b`,
+    "g",
+  ),
   /\b(?:\d+(?:st|nd|rd|th)|first|second|third|fourth|fifth|ground|top) (?:floor|flr|fl)\b(?! +\d{5})/g,
   /# *[a-z\d-]*/g,
   // A designator at the end of the query is unfinished, or still lacks its number.

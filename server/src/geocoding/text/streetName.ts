@@ -23,7 +23,8 @@ const HIGHWAY_NETWORKS: [RegExp, string | null][] = [
 ];
 const HIGHWAY_WORDS = new Set(["highway", "route", "road", "state"]);
 /** After these words, a letter is the name of the street and not a directional: "Avenue N". */
-const LETTERED_STREET = /^(avenue|highway|route|cr|cth|(county|co) (road|highway|route|trunk))$/;
+const LETTERED_STREET =
+  /^(avenue|road|calle|highway|route|cr|cth|(county|co) (road|highway|route|trunk))$/;
 
 function joinWithSpaces(tokens: Token[]): string {
   return tokens.map((token) => token.word).join(" ");

@@ -10,7 +10,7 @@ export interface Token {
   segment: number;
 }
 
-const SEGMENT_SEPARATORS = /[,;:|•·∙●\n\r\t\u2028\u2029]|\s[-–—]+\s/;
+const SEGMENT_SEPARATORS = /[,;|•·∙●\n\r\t\u2028\u2029]|:(?![a-z])|\s[-–—]+\s/;
 /** A fraction, a hyphenated house number, or a run of letters and digits. */
 const TOKEN = /\b\d\/\d\b|\b\d+-(?:\d+[a-z]?|[a-z])\b|[\p{L}\d]+/gu;
 /** Includes mistyped and unfinished endings: "81th", "5ht", "81s". */

@@ -28,6 +28,9 @@ export interface Area {
   isPostcodeInferred: boolean;
 }
 
+/** `otherCities` are names that may apply to a record whose municipality is unknown. */
+type PostalHint = Partial<PostalArea> & { postcode: string; otherCities?: (string | undefined)[] };
+type Neighbor = PostalArea & { statedCity: string };
 type BoundaryProperties = Pick<SourceBoundary, "name" | "level">;
 
 const STATE_LEVEL = 4;
@@ -45,10 +48,10 @@ const NEW_YORK_BOROUGHS: [RegExp, string][] = [
   [/^11(00[45]|[1346])/, "Queens"],
 ];
 
-/** Reads "85718-5729", and "2134", which is how a spreadsheet saves "02134". */
+/** Reads "85718-5729", and what a spreadsheet makes of "02134": "2134" or "2,134". */
 function parsePostcode(text: string | undefined): string | null {
   const digits = /^(?:[A-Z]{2} )?(\d{3,5})(?:\.0|[- ]?\d{4}|[-;:].*)?$/.exec(
-    text?.trim() ?? "",
+    text?.trim().replace(/(?<=^\d\d?),/, "") ?? "",
   )?.[1];
   const postcode = digits?.padStart(5, "0");
   if (!postcode || postcode === "00000") return null;
@@ -62,7 +65,7 @@ export class AreaResolver {
   private readonly settlements = new PointGrid<SourceSettlement>(0.1);
   private readonly postcodeCenters = new PointGrid<PostalArea>(0.2);
   /** A sample of the records that state their ZIP code. */
-  private readonly neighbors = new PointGrid<PostalArea>(0.01, 2);
+  private readonly neighbors = new PointGrid<Neighbor>(0.01, 2);
   private readonly getCity = memoize((text): City => {
     const name = formatName(text.split(/[;,]/)[0] ?? "").replace(
       /^(City|Town|Village|Borough) [Oo]f /,
@@ -93,13 +96,15 @@ export class AreaResolver {
     if (postalArea && getDistanceM(postalArea, position) > MAX_POSTCODE_RADIUS_M) return null;
     const area = this.resolve(address, position, { ...postalArea, postcode }, false);
     if (area?.cities[0]) {
-      const city = postalArea?.city ?? area.cities[0].name;
+      const { lat, lon } = position;
+      const statedCity = area.cities[0].name;
       this.neighbors.add({
-        lat: position.lat,
-        lon: position.lon,
+        lat,
+        lon,
         postcode,
         state: area.state,
-        city,
+        city: postalArea?.city ?? statedCity,
+        statedCity,
       });
     }
     return area;
@@ -107,17 +112,22 @@ export class AreaResolver {
 
   /** Call this after `resolveStated` has seen every record. Returns null outside the United States. */
   resolveInferred(address: SourceAddress, position: Coordinate): Area | null {
-    const postalArea =
-      this.neighbors.findNearest(position, NEIGHBOR_RADIUS_M) ??
+    const neighbor = this.neighbors.findNearest(position, NEIGHBOR_RADIUS_M);
+    // The short search is much faster, and succeeds outside the most remote areas.
+    const center =
       this.postcodeCenters.findNearest(position, MAX_POSTCODE_RADIUS_M / 10) ??
       this.postcodeCenters.findNearest(position, MAX_POSTCODE_RADIUS_M);
-    return postalArea && this.resolve(address, position, postalArea, true);
+    const postalArea = neighbor ?? center;
+    if (!postalArea) return null;
+    const isCenterNear = center && getDistanceM(center, position) <= NEIGHBOR_RADIUS_M;
+    const otherCities = [neighbor?.statedCity, isCenterNear ? center.city : undefined];
+    return this.resolve(address, position, { ...postalArea, otherCities }, true);
   }
 
   private resolve(
     address: SourceAddress,
     position: Coordinate,
-    postalArea: Partial<PostalArea> & { postcode: string },
+    postalArea: PostalHint,
     isPostcodeInferred: boolean,
   ): Area | null {
     const boundaries = this.listBoundaries(position);
@@ -137,6 +147,7 @@ export class AreaResolver {
       ...(isPostcodeInferred
         ? [...municipalNames, postalArea.city]
         : [postalArea.city, ...municipalNames]),
+      ...(municipalities.length > 0 || address.city ? [] : (postalArea.otherCities ?? [])),
       settlement?.name,
       ...districts.map(({ name }) => name),
       ...(borough ? [borough, "New York"] : []),

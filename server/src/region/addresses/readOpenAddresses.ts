@@ -7,6 +7,7 @@ import { listInputFiles, type InputFile } from "./listInputFiles";
 import type { Source, SourceRecord } from "./sourceRecord";
 
 const REQUIRED_COLUMNS = ["lon", "lat", "number", "street"];
+const SWALLOWED_ROW = /\n-?\d+\.\d+[,;\t]/;
 const CSV_FILE = /\.(csv|tsv|txt)$/i;
 const GEOJSON_FILE = /\.(geojson(l|seq)?|ndjson)$/i;
 /** A collection also holds its licence, summaries, and layers other than addresses. */
@@ -44,10 +45,16 @@ function parseDegrees(text: string | undefined): number {
   return text?.trim() ? Number(text) : NaN;
 }
 
+/** Papa Parse expects one kind of line end, and concatenated files mix them. */
+async function* normalizeLineEnds(chunks: AsyncIterable<string>): AsyncGenerator<string> {
+  for await (const chunk of chunks) yield chunk.replace(/\r\n?/g, "\n");
+}
+
 async function* readCsv(file: InputFile): AsyncGenerator<SourceRecord> {
   const input = (await file.open()).setEncoding("utf8");
   const rows: AsyncIterable<string[]> = pipeline(
     input,
+    normalizeLineEnds,
     Papa.parse(Papa.NODE_STREAM_INPUT, { skipEmptyLines: "greedy" }),
     () => {},
   );
@@ -64,6 +71,12 @@ async function* readCsv(file: InputFile): AsyncGenerator<SourceRecord> {
       }
       columns = header;
       continue;
+    }
+    // An unclosed quote makes one field of the rows after it, which would vanish uncounted.
+    if (row.some((field) => SWALLOWED_ROW.test(field))) {
+      throw new Error(
+        `the row that starts with ${row.slice(0, 2).join().slice(0, 40)} has an unclosed quote`,
+      );
     }
     const fields = Object.fromEntries(columns.map((name, index) => [name, row[index]]));
     yield toRecord(fields, parseDegrees(fields.lat), parseDegrees(fields.lon));
