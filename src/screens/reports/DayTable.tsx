@@ -53,13 +53,7 @@ export const DayTableRow = memo(function DayTableRow({
   return (
     <Pressable
       role="button"
-      aria-label={[
-        formatDate(day.date, "MMMM d"),
-        `${business} business miles`,
-        `${personal} personal miles`,
-        deduction,
-        ...details,
-      ].join(", ")}
+      accessibilityHint="Business miles, personal miles and deduction. Opens the day."
       onPress={() => openDay(day)}
       className="min-h-11 justify-center gap-0.5 border-b border-line py-2 active:opacity-60"
     >
