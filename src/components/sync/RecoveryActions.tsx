@@ -34,7 +34,7 @@ export function RecoveryActions() {
   }
 
   return (
-    <View className="gap-2 self-stretch">
+    <View className="gap-2 self-stretch pt-2">
       {state.link && (
         <Button
           label="Recover from iCloud"

@@ -4,6 +4,7 @@ import { Directions, Gesture, GestureDetector } from "react-native-gesture-handl
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { Button, mergeClassNames, Screen, Text } from "../../components/ui";
+import { ExistingLogGate } from "./ExistingLogGate";
 import { ChainIllustration, ReportIllustration, RoutesIllustration } from "./Illustrations";
 import { SetupForm } from "./SetupForm";
 
@@ -29,6 +30,14 @@ const PANELS = [
 ];
 
 export function OnboardingScreen() {
+  return (
+    <ExistingLogGate>
+      <OnboardingSteps />
+    </ExistingLogGate>
+  );
+}
+
+function OnboardingSteps() {
   const [stepIndex, setStepIndex] = useState(0);
   const showNextStep = () => setStepIndex(stepIndex + 1);
   const showPreviousStep = () => setStepIndex(Math.max(stepIndex - 1, 0));

@@ -7,6 +7,7 @@ import { useSaveAction } from "../../components/useSaveAction";
 import { parseName } from "../../domain/inputs";
 import { useAdapters } from "../../platform/AdaptersContext";
 import { useServices } from "../../store/ServicesContext";
+import { ExistingLogSection } from "./ExistingLogSection";
 
 export function SetupForm({ onBack }: { onBack: () => void }) {
   const { vehicles } = useServices();
@@ -53,6 +54,7 @@ export function SetupForm({ onBack }: { onBack: () => void }) {
         onChange={setRateDraft}
         error={isSubmitted && !rate.ok ? rate.message : null}
       />
+      <ExistingLogSection />
     </Screen>
   );
 }

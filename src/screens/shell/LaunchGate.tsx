@@ -2,6 +2,8 @@ import DatabaseZap from "lucide-react-native/icons/database-zap";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { RestoreSheet } from "../../components/backup/RestoreSheet";
+import { RecoveryActions } from "../../components/sync/RecoveryActions";
 import { EmptyState, LoadingState } from "../../components/ui";
 import type { DocumentProblem } from "../../domain/LedgerError";
 import { loadServices } from "../../services/createServices";
@@ -29,6 +31,7 @@ export function LaunchGate({ children }: { children: ReactNode }) {
   const services = useServices();
   const status = useLedger((state) => state.status);
   if (status === "ready") return children;
+  const retryAction = { label: "Try again", onPress: () => void loadServices(services) };
   return (
     <View className="flex-1 bg-canvas">
       {status === "loading" ? (
@@ -38,9 +41,12 @@ export function LaunchGate({ children }: { children: ReactNode }) {
           icon={DatabaseZap}
           tone="warning"
           {...PROBLEM_TEXTS[status]}
-          action={{ label: "Try again", onPress: () => void loadServices(services) }}
-        />
+          action={status === "damaged" ? undefined : retryAction}
+        >
+          {status === "damaged" && <RecoveryActions />}
+        </EmptyState>
       )}
+      <RestoreSheet />
     </View>
   );
 }
