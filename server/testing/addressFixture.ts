@@ -43,6 +43,7 @@ const ADDRESSES_BY_POSTCODE: Record<string, string[]> = {
   "77070": ["8000|Farm to Market Road 1960 West", "200|US Highway 290", "300|State Highway 249"],
   "48239": ["26000|5 Mile Road"],
   "33130": ["10|Southwest 8th Street"],
+  "33139": ["1|Ocean Drive"],
   "06103": ["30|Laurel Court"],
   "68102": ["20|Dodge Street"],
 };

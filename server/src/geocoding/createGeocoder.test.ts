@@ -47,6 +47,9 @@ describe("an address as people type or paste it", () => {
     "7-Eleven 412 N Alder St Dayton OH",
     "Studio 54 412 N Alder St Dayton OH",
 
+    "Dental Office 412 N Alder St Dayton OH",
+    "#412 N Alder St, Dayton, OH",
+    "412 N Alder St in Dayton",
     "Main Street Bank 412 N Alder St Dayton OH",
     "Smith & Jones, 412 N Alder St, Dayton, OH, USA",
     "Showing at 3:30 pm on 5/12 at 412 N Alder St, Dayton, OH, bring keys",
@@ -174,7 +177,10 @@ describe("what the data lacks", () => {
     ["streets that do not cross", "Main St & Wayne Ave, Dayton, OH"],
     ["a business at another address", "Acme Dental Co, 9 Nowhere Rd, Dayton, OH"],
     ["a directional alone", "412 W, Dayton, OH"],
+    ["a city whose name starts another's", "1 Ocean Dr, Miami"],
     ["a city alone", "Dayton, OH"],
+
+    ["the start of a name without a house number", "Lind"],
     ["a number alone", "412"],
   ])("finds nothing for %s", async (_description, query) => {
     expect(await geocoder.findMatches(query)).toEqual([]);

@@ -35,6 +35,9 @@ function compareCity(
   }
   const mayBeUnfinished =
     context.allowsUnfinishedCity && locality.endsInCity && locality.isCityDistinct;
+  // "Miami" is a city of its own, not the start of "Miami Beach".
+  if (context.postalAreasByCity.get(cityKey)?.some(({ state }) => state === street.state))
+    return null;
   const inexact = street.cities.find(
     ({ key }) =>
       context.cityCorrections.get(cityKey)?.includes(key) ||

@@ -29,6 +29,15 @@ function isSamePlace(better: ScoredMatch, other: ScoredMatch): boolean {
   return isSameName && (isNear || (isSameCity && other.matchType === "street"));
 }
 
+/** Beside a located house, another part or another spelling of its street is no alternative. */
+function isRedundantStreet(
+  best: ScoredMatch,
+  { matchType, candidate: { street } }: ScoredMatch,
+): boolean {
+  if (best.matchType === "street" || matchType !== "street") return false;
+  return street.key === best.candidate.street.key || !street.hasGeometry;
+}
+
 function roundDegrees(degrees: number): number {
   return Math.round(degrees * 1e6) / 1e6;
 }
@@ -61,9 +70,11 @@ export function rankMatches(matches: ScoredMatch[]): ScoredMatch[] {
   const sorted = matches.toSorted(
     (a, b) => a.cost - b.cost || a.candidate.street.id.localeCompare(b.candidate.street.id),
   );
-  const maxCost = (sorted[0]?.cost ?? 0) + MAX_COST_SPREAD;
+  const [best] = sorted;
+  if (!best) return [];
   const kept: ScoredMatch[] = [];
-  for (const match of sorted.filter(({ cost }) => cost <= maxCost)) {
+  for (const match of sorted) {
+    if (match.cost > best.cost + MAX_COST_SPREAD || isRedundantStreet(best, match)) continue;
     const index = kept.findIndex((better) => isSamePlace(better, match));
     if (index < 0) kept.push(match);
     else if (match.matchType === "address" && kept[index]?.matchType !== "address")

@@ -76,7 +76,7 @@ function isRuledOutBy({ name }: Candidate, rival: Candidate): boolean {
 
 /** Without a suffix, "Dayton" is a city and not Dayton St, and "N" is a directional and not N St. */
 function isBareWord({ interpretation, name }: Candidate): boolean {
-  if (name.type !== "omittedInQuery") return false;
+  if (name.type !== "omittedInQuery" && name.base !== "unfinished") return false;
   const { houseNumber, crossStreetNames, locality } = interpretation;
   if (crossStreetNames.length > 0) return false;
   const [typed] = interpretation.streetNames;

@@ -15,6 +15,11 @@ const NOISE_PATTERNS = [
   /(?:\+?\b1[ .-]?)?(?:\(\d{3}\)|\b\d{3})[ .-]?\d{3}[ .-]\d{4}\b(?:\s*(?:x|ext\.?)\s*\d+)?|\+?\b1?\d{10}\b/g,
   /\b\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m)\b|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b\d{1,2}\/\d\d\b/g,
   /\b(?:p\.? ?o\.?|post office) box\s*#?\s*\d+/g,
+  // In "Dental Office 412 N Alder St" and "#412 N Alder St", the first number is the house number.
+  new RegExp(
+    String.raw`(?<=^\D*)(?:\b(?:building|${AMBIGUOUS_DESIGNATORS})\.? |#)(?=\d+ (?!(?:${SHORT_SUFFIXES})\b)[a-z])`,
+    "g",
+  ),
   new RegExp(String.raw`\b(?:${UNIT_DESIGNATORS})${UNIT_IDENTIFIER}`, "g"),
   // "FL 33101" is Florida, and "RM 620" is a Texas highway.
   new RegExp(
@@ -30,6 +35,7 @@ const NOISE_PATTERNS = [
   // A designator at the end of the query is unfinished, or still lacks its number.
   /\b(?:apartment|apt?|su|suite?|sui|ste|unit?|bldg?)\W*$/g,
   /\b(?:united states(?: of america)?|usa|u\.s\.a\.?|estados unidos)(?= *(?:$|[,\n•|]))|(?<=[, \n])u\.?s\.?\W*$/g,
+  /(?<=\d.*) in (?=[a-z]{2})(?!(?:the|usa?|united)\b)/g,
   /(?<=,)[a-z .]+ (?:county|parish)(?= *,)/g,
   /^\W*(?:the )?(?:corner|intersection) of\b/g,
 ];
