@@ -2,11 +2,23 @@ import { CAR_ID, createSamplePlace, VAN_ID } from "../../dev/scenarios/samplePro
 import { createTestServices } from "../../dev/testing/createTestServices";
 import { createLocationFromPlace } from "../domain/location";
 
-const ZERO_VALUES = { businessMiles: "0.0", totalMiles: "0.0", stopCount: 0, unresolvedLegCount: 0 };
+const ZERO_VALUES = {
+  businessMiles: "0.0",
+  totalMiles: "0.0",
+  stopCount: 0,
+  unresolvedLegCount: 0,
+};
 
-async function addLeg({ stops, legResolver }, { from = "office", date = "2026-12-15", vehicleId = CAR_ID } = {}) {
+async function addLeg(
+  { stops, legResolver },
+  { from = "office", date = "2026-12-15", vehicleId = CAR_ID } = {},
+) {
   for (const landmarkId of [from, "bank"]) {
-    await stops.add({ date, vehicleId, location: createLocationFromPlace(createSamplePlace(landmarkId)) });
+    await stops.add({
+      date,
+      vehicleId,
+      location: createLocationFromPlace(createSamplePlace(landmarkId)),
+    });
   }
   await legResolver.resolvePendingLegs();
 }
@@ -19,7 +31,12 @@ test("sums today's business miles, total miles and stops over all vehicles", asy
   await addLeg(services);
   await addLeg(services, { from: "home", vehicleId: VAN_ID });
 
-  expect(fakes.widget.getValues()).toEqual({ businessMiles: "6.2", totalMiles: "12.4", stopCount: 4, unresolvedLegCount: 0 });
+  expect(fakes.widget.getValues()).toEqual({
+    businessMiles: "6.2",
+    totalMiles: "12.4",
+    stopCount: 4,
+    unresolvedLegCount: 0,
+  });
 });
 
 test("counts a pending leg until it resolves", async () => {

@@ -1,4 +1,5 @@
 import { IrsRateUpdateBanner } from "../../components/IrsRateUpdateBanner";
+import { OverdueReportBanner } from "../../components/OverdueReportBanner";
 import { SyncNotices } from "../../components/sync/SyncNotices";
 
 /** The banners above today's chain. Each one renders nothing until it has something to say. */
@@ -6,6 +7,7 @@ export function TodayNotices() {
   return (
     <>
       <SyncNotices />
+      <OverdueReportBanner />
       <IrsRateUpdateBanner />
     </>
   );

@@ -1,10 +1,11 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 import type { IsoDate } from "../../domain/dates";
 import { formatDate } from "../../domain/format";
 import { findDefaultVehicle, isVehicleEditable } from "../../domain/profile";
 import { findVehicleInUse } from "../../domain/suggestions";
 import { useProfile, useToday } from "../../store/ledgerHooks";
+import { useServices } from "../../store/ServicesContext";
 import { useAllowances } from "../../store/useAllowances";
 import { DayEditorView } from "./DayEditorView";
 import { MenuButton } from "./MenuButton";
@@ -18,6 +19,7 @@ export function TodayScreen() {
 }
 
 function TodayEditor({ date }: { date: IsoDate }) {
+  const { arrivals } = useServices();
   const profile = useProfile();
   const allowances = useAllowances();
   const getRecentDays = useRecentDaysSnapshot();
@@ -29,6 +31,14 @@ function TodayEditor({ date }: { date: IsoDate }) {
         vehicle.id === inUseId && !vehicle.isDefault && isVehicleEditable(vehicle, allowances),
     )?.id;
   });
+  // A tapped reminder can add its stop to another vehicle than the one on screen.
+  useEffect(
+    () =>
+      arrivals.store.subscribe(({ lastDayKey }) => {
+        if (lastDayKey?.date === date) setSelectedId(lastDayKey.vehicleId);
+      }),
+    [arrivals, date],
+  );
   const vehicleId = (
     activeVehicles.find(({ id }) => id === selectedId) ?? findDefaultVehicle(profile)
   )?.id;

@@ -13,8 +13,14 @@ function createArrival(landmarkId, isoTime = `${DATE}T08:30:00-06:00`) {
 async function createDevice() {
   const { fakes, services } = await createTestServices({ scenario: "empty-subscriber" });
   const addStop = (landmarkId, minuteOfDay, vehicleId = CAR_ID) =>
-    services.stops.add({ date: DATE, vehicleId, minuteOfDay, location: createLocationFromPlace(createSamplePlace(landmarkId)) });
-  const getStops = async () => (await services.ledger.getMonth("2026-12")).days.flatMap((day) => day.stops);
+    services.stops.add({
+      date: DATE,
+      vehicleId,
+      minuteOfDay,
+      location: createLocationFromPlace(createSamplePlace(landmarkId)),
+    });
+  const getStops = async () =>
+    (await services.ledger.getMonth("2026-12")).days.flatMap((day) => day.stops);
   const getLabels = async () => (await getStops()).map((stop) => stop.label);
   return { fakes, services, arrivals: services.arrivals, addStop, getStops, getLabels };
 }
@@ -22,7 +28,10 @@ async function createDevice() {
 test("adds one stop for two taps", async () => {
   const { arrivals, getLabels } = await createDevice();
 
-  await Promise.all([arrivals.addStop(createArrival("office")), arrivals.addStop(createArrival("office"))]);
+  await Promise.all([
+    arrivals.addStop(createArrival("office")),
+    arrivals.addStop(createArrival("office")),
+  ]);
 
   expect(await getLabels()).toEqual(["Office"]);
 });
@@ -49,7 +58,10 @@ test("adds to the vehicle in use that day", async () => {
   const { addStop, arrivals } = await createDevice();
   await addStop("home", 8 * 60, VAN_ID);
 
-  expect(await arrivals.addStop(createArrival("office"))).toEqual({ date: DATE, vehicleId: VAN_ID });
+  expect(await arrivals.addStop(createArrival("office"))).toEqual({
+    date: DATE,
+    vehicleId: VAN_ID,
+  });
 });
 
 test("adds to the default vehicle when the one in use is read-only", async () => {
@@ -58,7 +70,10 @@ test("adds to the default vehicle when the one in use is read-only", async () =>
   fakes.billing.state = "lapsed";
   await services.subscription.refresh();
 
-  expect(await arrivals.addStop(createArrival("office"))).toEqual({ date: DATE, vehicleId: CAR_ID });
+  expect(await arrivals.addStop(createArrival("office"))).toEqual({
+    date: DATE,
+    vehicleId: CAR_ID,
+  });
 });
 
 test("adds nothing for a visit that was logged by hand", async () => {
@@ -84,5 +99,7 @@ test("rejects with notFound for a deleted place", async () => {
   const { arrivals, services } = await createDevice();
   await services.places.delete(createSamplePlace("office").id);
 
-  await expect(arrivals.addStop(createArrival("office"))).rejects.toMatchObject({ code: "notFound" });
+  await expect(arrivals.addStop(createArrival("office"))).rejects.toMatchObject({
+    code: "notFound",
+  });
 });

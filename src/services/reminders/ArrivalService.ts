@@ -1,3 +1,5 @@
+import { createStore } from "zustand/vanilla";
+
 import { getMonthKey, MINUTE_MS, toLocalTime } from "../../domain/dates";
 import { findDay, findDayOfStop, type DayKey } from "../../domain/day";
 import { requireFound } from "../../domain/LedgerError";
@@ -36,10 +38,23 @@ function isVisitLogged(stops: Stop[], place: Place, arrivedAt: number): boolean 
 
 /** Turns a tapped reminder into a stop. */
 export class ArrivalService {
+  /** The day of the reminder that was tapped last. */
+  readonly store = createStore<{ lastDayKey: DayKey | null }>(() => ({ lastDayKey: null }));
+
   constructor(private readonly dependencies: Dependencies) {}
 
   /** Adds the stop once, at the arrival's time. Resolves to its day, or rejects with a `LedgerError`. */
-  async addStop({ placeId, arrivedAt, utcOffsetMinutes }: ArrivalData): Promise<DayKey> {
+  async addStop(arrival: ArrivalData): Promise<DayKey> {
+    const lastDayKey = await this.findOrAddStop(arrival);
+    this.store.setState({ lastDayKey });
+    return lastDayKey;
+  }
+
+  private async findOrAddStop({
+    placeId,
+    arrivedAt,
+    utcOffsetMinutes,
+  }: ArrivalData): Promise<DayKey> {
     const { ledger, stops, subscription } = this.dependencies;
     const { date } = toLocalTime(arrivedAt, utcOffsetMinutes);
     const { profile } = await ledger.getEditContext();

@@ -30,7 +30,9 @@ test("monitors 150 m around the place and notifies on arrival", async () => {
 
   await emitArrival(fakes);
 
-  expect(fakes.geofencing.regions).toMatchObject([{ lat: OFFICE.lat, lon: OFFICE.lon, radiusM: 150 }]);
+  expect(fakes.geofencing.regions).toMatchObject([
+    { lat: OFFICE.lat, lon: OFFICE.lon, radiusM: 150 },
+  ]);
   expect(getBodies(fakes)).toEqual(["Arrived at Office. Tap to add stop."]);
 });
 
@@ -109,7 +111,9 @@ test("reminds at each of 30 places along a drive, with at most 20 regions", asyn
     await fakes.geofencing.moveTo(place);
   }
 
-  expect(getBodies(fakes)).toEqual(places.map(({ name }) => `Arrived at ${name}. Tap to add stop.`));
+  expect(getBodies(fakes)).toEqual(
+    places.map(({ name }) => `Arrived at ${name}. Tap to add stop.`),
+  );
 });
 
 test("keeps an arrival, with its time, until storage can be read", async () => {
@@ -170,7 +174,9 @@ test.each([
   await waitUntilIdle(device);
 
   expect(reminders.store.getState().missingPermission).toBe(expected);
-  expect(ledger.store.getState().profile.places.filter((place) => place.reminderOn)).toHaveLength(1);
+  expect(ledger.store.getState().profile.places.filter((place) => place.reminderOn)).toHaveLength(
+    1,
+  );
 });
 
 test("clearDeviceState removes the regions, the notifications and the stored presence", async () => {

@@ -1,7 +1,11 @@
 import { CAR_ID, createSamplePlace, VAN_ID } from "../../../dev/scenarios/sampleProfile";
 import { createTestServices } from "../../../dev/testing/createTestServices";
 import { prepareLaunch } from "../../../dev/testing/prepareLaunch";
-import { FIRST_SEND_TIME, FIRST_SUBJECT, WEEKLY_SCHEDULE } from "../../../dev/testing/reportSchedule";
+import {
+  FIRST_SEND_TIME,
+  FIRST_SUBJECT,
+  WEEKLY_SCHEDULE,
+} from "../../../dev/testing/reportSchedule";
 import { createLocationFromPlace } from "../../domain/location";
 import { getMonthDocument } from "../../storage/documents";
 
@@ -11,7 +15,11 @@ const DAY_MINUTES = 24 * 60;
 
 async function addStops({ stops, legResolver }, vehicleId, landmarkIds, date = "2026-12-15") {
   for (const landmarkId of landmarkIds) {
-    await stops.add({ date, vehicleId, location: createLocationFromPlace(createSamplePlace(landmarkId)) });
+    await stops.add({
+      date,
+      vehicleId,
+      location: createLocationFromPlace(createSamplePlace(landmarkId)),
+    });
   }
   await legResolver.resolvePendingLegs();
 }
@@ -38,7 +46,8 @@ async function relaunch(fakes) {
 }
 
 const getSubjects = (api) => api.sentMails.map((mail) => mail.subject);
-const getErrors = (delivery) => delivery.outbox.store.getState().outbox.map((report) => report.lastError);
+const getErrors = (delivery) =>
+  delivery.outbox.store.getState().outbox.map((report) => report.lastError);
 const getSentPeriod = (services) => services.ledger.store.getState().profile.sentPeriod;
 
 function throwStorageError() {
@@ -63,7 +72,11 @@ describe("a scheduled report", () => {
     await fakes.backgroundTask.run();
 
     expect(api.sentMails).toEqual([
-      { recipients: ["pat@example.com"], subject: FIRST_SUBJECT, csv: expect.stringContaining("2026-12-15") },
+      {
+        recipients: ["pat@example.com"],
+        subject: FIRST_SUBJECT,
+        csv: expect.stringContaining("2026-12-15"),
+      },
     ]);
     expect(getSentPeriod(services).lastSentPeriodEnd).toBe("2026-12-19");
   });
@@ -117,7 +130,13 @@ describe("a scheduled report", () => {
     api.setFailure("/reports/send", null);
 
     await services.ledger.updateProfile(() => ({
-      sentPeriods: [{ id: "sentPeriod", lastSentPeriodEnd: "2026-12-19", lastSentAt: Date.parse(FIRST_SEND_TIME) }],
+      sentPeriods: [
+        {
+          id: "sentPeriod",
+          lastSentPeriodEnd: "2026-12-19",
+          lastSentAt: Date.parse(FIRST_SEND_TIME),
+        },
+      ],
     }));
     await delivery.sendDueReports();
 
@@ -180,7 +199,9 @@ describe("a failed attempt", () => {
     await delivery.saveSchedule({ ...WEEKLY_SCHEDULE, recipients: ["sam@example.com"] });
     await delivery.sendDueReports();
 
-    expect(api.sentMails).toMatchObject([{ recipients: ["sam@example.com"], subject: FIRST_SUBJECT }]);
+    expect(api.sentMails).toMatchObject([
+      { recipients: ["sam@example.com"], subject: FIRST_SUBJECT },
+    ]);
   });
 });
 
