@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 export const MAIN_ST = "100 Main St, Fairhaven, KS 67999";
 export const PRAIRIE_RD = "742 Prairie Rd, Fairhaven, KS 67999";
@@ -26,7 +26,10 @@ export async function addAddress(text: string, buttonName = "Add"): Promise<void
 /** Taps a "Next stop" chip, and resolves once the stop is in the chain. */
 export async function pressChip(name: string): Promise<void> {
   const stopCount = listStopLabels().length;
-  await pressButton(name);
+  const chips = await screen.findAllByHintText("Adds this stop");
+  const chip = chips.find((candidate) => within(candidate).queryByText(name));
+  if (!chip) throw new Error(`No "Next stop" chip has the name ${name}`);
+  fireEvent.press(chip);
   await waitFor(() => expect(listStopLabels()).toHaveLength(stopCount + 1));
 }
 

@@ -8,6 +8,11 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
 }));
 
+// The source, as in Metro: Babel cannot turn the CommonJS build's gesture callbacks into worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+
 configure({ asyncUtilTimeout: 10_000 });
 
 // expo-router's drawer triggers this deprecation warning when it is imported.

@@ -20,7 +20,7 @@ function Label({ tone = "primary", ...props }: TextProps & { tone?: ColorName })
   return (
     <Text
       fill={useThemeColors()[tone]}
-      fontFamily="system-ui"
+      fontFamily="System, system-ui"
       fontSize={16}
       fontWeight="600"
       {...props}

@@ -48,6 +48,7 @@ export function NextStops({ dayKey, lastStop }: { dayKey: DayKey; lastStop: Stop
         {previousStop && (
           <Chip
             icon={MoonStar}
+            accessibilityHint="Adds this stop"
             label={`Continue from ${previousStop.label}`}
             onPress={() => chainStop(() => stops.startFromPreviousStop(dayKey, previousStop))}
           />

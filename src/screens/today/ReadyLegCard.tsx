@@ -42,6 +42,7 @@ export function ReadyLegCard({ leg, isEditable }: LegCardProps) {
   const caption = formatLegCaption(leg);
 
   function changeTag(tag: Tag) {
+    if (tag === leg.tag) return;
     haptics.playFeedback("selection");
     void runSaveAction(() => legs.edit(leg, { tag }));
   }
