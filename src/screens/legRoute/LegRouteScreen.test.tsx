@@ -131,6 +131,18 @@ describe("typed miles", () => {
     expect(getLeg()).toMatchObject({ distanceTenths: 62, routeSource: "proposed" });
   });
 
+  test("restores manual miles with Undo after a route replaced them", async () => {
+    const { getLeg, services } = await openReadyLeg();
+    await services.legs.edit(getLeg(), { route: { manualTenths: 400 } });
+    await screen.findByText("40.0 mi · Manual");
+    postFromMap({ type: "select", routeIndex: 1 });
+
+    await pressButton("Undo");
+
+    await waitFor(() => expect(getLeg().distanceTenths).toBe(400));
+    expect(await screen.findByDisplayValue("40.0")).toBeOnTheScreen();
+  });
+
   test("focuses the field with manual=1", async () => {
     await openReadyLeg({ manual: "1" });
 

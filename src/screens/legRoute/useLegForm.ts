@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { showToast } from "../../components/ui";
 import { useSaveAction } from "../../components/useSaveAction";
 import type { LegEdit } from "../../domain/edits/legEdits";
 import type { Leg } from "../../domain/leg";
@@ -20,7 +21,7 @@ export function useLegForm(leg: Leg, startsManual: boolean) {
   const [showsErrors, setShowsErrors] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
 
-  const texts = { ...getStoredTexts(leg), ...draft };
+  const storedTexts = getStoredTexts(leg);
   const isManualOpen = isManualRequested || leg.routeSource === "manual";
   const { edit, errors, hasChanges } = parseLegDraft(leg, {
     ...draft,
@@ -39,6 +40,25 @@ export function useLegForm(leg: Leg, startsManual: boolean) {
 
   const closeManual = () => setIsManualRequested(false);
 
+  function offerUndo(message: string, undoEdit: LegEdit) {
+    showToast({ message, action: { label: "Undo", onPress: () => applyEdit(undoEdit) } });
+  }
+
+  function selectRoute(routeIndex: number) {
+    applyEdit({ route: { routeIndex } }, () => {
+      closeManual();
+      if (leg.routeSource !== "manual") return;
+      offerUndo("Replaced the miles you entered", { route: { manualTenths: leg.distanceTenths } });
+    });
+  }
+
+  function selectPurpose(note: string) {
+    applyEdit({ note }, () => {
+      setDraft(({ miles, tolls }) => ({ miles, tolls }));
+      if (leg.note !== "") offerUndo("Replaced the purpose", { note: leg.note });
+    });
+  }
+
   return {
     isManual,
     isManualOpen,
@@ -49,15 +69,14 @@ export function useLegForm(leg: Leg, startsManual: boolean) {
     selectedRouteIndex: isManual || leg.status !== "ready" ? null : leg.routeIndex,
     isEdited: (name: FieldName) => draft[name] !== undefined,
     getFieldProps: (name: FieldName) => ({
-      value: texts[name],
+      value: draft[name] ?? storedTexts[name],
       error: showsErrors ? errors[name] : undefined,
       onChangeText: (text: string) => setDraft((current) => ({ ...current, [name]: text })),
     }),
     openManual: () => setIsManualRequested(true),
-    selectRoute: (routeIndex: number) => applyEdit({ route: { routeIndex } }, closeManual),
+    selectRoute,
     selectTag: (tag: Tag) => applyEdit({ tag }),
-    selectPurpose: (note: string) =>
-      applyEdit({ note }, () => setDraft(({ note: _replaced, ...others }) => others)),
+    selectPurpose,
     reuseRoute: (earlierLeg: Leg) =>
       applyChoice(() => legs.reuseRoute(leg, earlierLeg), closeManual),
     retry: () => applyChoice(() => legs.retry(leg)),
