@@ -69,3 +69,5 @@ export function formatDateRange(startDate: IsoDate, endDate: IsoDate): string {
   const start = formatDate(startDate, isSameYear ? "MMM d" : "MMM d, yyyy");
   return `${start} – ${formatDate(endDate, isSameMonth ? "d, yyyy" : "MMM d, yyyy")}`;
 }
+
+export const ROUTE_SOURCE_LABELS = { proposed: "Proposed", chosen: "Chosen", manual: "Manual" };

@@ -2,17 +2,15 @@ import { View } from "react-native";
 
 import { Text } from "../../components/ui";
 import { allocateLegCents, type Day } from "../../domain/day";
-import { formatDollars, formatMiles } from "../../domain/format";
+import { formatDollars, formatMiles, ROUTE_SOURCE_LABELS } from "../../domain/format";
 import type { LegSectionProps } from "./legSectionProps";
-
-const SOURCE_LABELS = { proposed: "Proposed", chosen: "Chosen", manual: "Manual" };
 
 /** The miles that count and the leg's share of the day's deduction, typed miles included. */
 export function LegSummary({ day, leg, form }: Omit<LegSectionProps, "isEditable"> & { day: Day }) {
   const { distanceTenths, isManual } = form;
   const legs = day.legs.map((other) => (other === leg ? { ...leg, distanceTenths } : other));
   const cents = allocateLegCents({ ...day, legs })[day.legs.indexOf(leg)] ?? 0;
-  const sourceLabel = SOURCE_LABELS[isManual ? "manual" : leg.routeSource];
+  const sourceLabel = ROUTE_SOURCE_LABELS[isManual ? "manual" : leg.routeSource];
   const hasSource = isManual || leg.alternatives.length > 0;
   const isBusiness = leg.tag === "business";
   const amountLabel = day.rateSource === "estimate" ? "estimated deduction" : "deduction";

@@ -4,7 +4,7 @@ import { Pressable, useWindowDimensions, View } from "react-native";
 import { TagToggle } from "../../components/TagToggle";
 import { Card, Figure, Icon, mergeClassNames, Text } from "../../components/ui";
 import { useSaveAction } from "../../components/useSaveAction";
-import { formatDollars, formatMiles } from "../../domain/format";
+import { formatDollars, formatMiles, ROUTE_SOURCE_LABELS } from "../../domain/format";
 import type { Leg } from "../../domain/leg";
 import { getLocationKey } from "../../domain/location";
 import type { Tag } from "../../domain/records/month";
@@ -14,7 +14,6 @@ import { formatLegName, openLegRoute, type LegCardProps } from "./legCard";
 
 /** Below this width, divided by the font scale, the toggle sits under the miles instead of beside them. */
 const MIN_INLINE_WIDTH = 345;
-const SOURCE_LABELS = { proposed: "Proposed", chosen: "Chosen", manual: "Manual" };
 
 function formatLegCaption(leg: Leg): string {
   const isStationary =
@@ -22,7 +21,7 @@ function formatLegCaption(leg: Leg): string {
   const roadName = leg.routeSource !== "manual" && leg.alternatives[leg.routeIndex]?.mainRoadName;
   return [
     leg.isCommute && "Commute",
-    isStationary ? "Same place" : SOURCE_LABELS[leg.routeSource],
+    isStationary ? "Same place" : ROUTE_SOURCE_LABELS[leg.routeSource],
     leg.tag === "business" &&
       leg.tollsCents > 0 &&
       `${formatDollars(leg.tollsCents)} parking and tolls`,
