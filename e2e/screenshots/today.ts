@@ -42,7 +42,7 @@ export const states: ScreenState[] = [
     async prepare(page) {
       await addAddress(page, "9 Nowhere Ln, Fairhaven", "Add anyway");
       await setConnected(page, false);
-      await addAddress(page, "100 Main St");
+      await pressButton(page, "Home");
       await pressButton(page, "Office");
       await page.getByText("Use last time’s").waitFor();
     },
@@ -55,7 +55,7 @@ export const states: ScreenState[] = [
       await setConnected(page, false);
       await addAddress(page, "742 prairie");
       await setConnected(page, true);
-      await pressButton(page, /Check address$/);
+      await pressButton(page, /Check address/);
     },
   },
   {

@@ -67,7 +67,7 @@ test("flags an address that was matched after reconnecting until the user confir
   fakes.network.setConnected(false);
   await addAddress("742 prairie");
   fakes.network.setConnected(true);
-  await pressButton(/Check address$/);
+  await pressButton(/Check address/);
   await pressButton("Confirm address");
   await pressButton("Close");
 

@@ -71,7 +71,7 @@ export const StopRow = memo(function StopRow({
       >
         <Pressable
           role="button"
-          aria-label={[stop.label, addressLine, spokenTime, addressFlag].filter(Boolean).join(", ")}
+          aria-label={[stop.label, addressFlag, addressLine, spokenTime].filter(Boolean).join(", ")}
           accessibilityHint={isEditable ? "Edits this stop" : undefined}
           accessibilityActions={isEditable ? ACCESSIBILITY_ACTIONS : undefined}
           onAccessibilityAction={({ nativeEvent }) =>
