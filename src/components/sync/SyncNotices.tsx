@@ -12,25 +12,22 @@ import { VehicleQuestionSheet } from "./VehicleQuestionSheet";
 
 /** What Today must say about sync: its questions, and failures that do not pass by themselves. */
 export function SyncNotices() {
-  const { status, state, question, isQuestionDismissed } = useSync();
+  const { lastFailureCause, state, vehicleQuestion, question, isQuestionDismissed } = useSync();
   const isFocused = useIsFocused();
   const [isVehicleSheetOpen, setIsVehicleSheetOpen] = useState(true);
-  const lastingCause =
-    status.phase === "failed" && ["quotaExceeded", "newerVersion"].includes(status.cause)
-      ? status.cause
-      : null;
+  const needsAction = lastFailureCause === "quotaExceeded" || lastFailureCause === "newerVersion";
 
   return (
     <>
-      {lastingCause && (
+      {needsAction && (
         <Banner
           tone="warning"
           icon={CloudAlert}
-          title={FAILURE_TEXTS[lastingCause].title}
+          title={FAILURE_TEXTS[lastFailureCause].title}
           action={{ label: "See what to do", onPress: () => router.push("/settings") }}
         />
       )}
-      {state.vehicleQuestion && !isVehicleSheetOpen && (
+      {vehicleQuestion && !isVehicleSheetOpen && (
         <Banner
           tone="warning"
           icon={CloudAlert}
@@ -42,9 +39,9 @@ export function SyncNotices() {
       <InterruptedRestoreBanner />
       <RestoreSheet />
       {isFocused && question && !isQuestionDismissed && <SyncQuestionSheet question={question} />}
-      {isFocused && state.vehicleQuestion && isVehicleSheetOpen && !state.isRestoringBackup && (
+      {isFocused && vehicleQuestion && isVehicleSheetOpen && !state.isRestoringBackup && (
         <VehicleQuestionSheet
-          question={state.vehicleQuestion}
+          question={vehicleQuestion}
           onClose={() => setIsVehicleSheetOpen(false)}
         />
       )}

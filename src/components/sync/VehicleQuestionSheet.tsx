@@ -23,8 +23,8 @@ export function VehicleQuestionSheet({ question, onClose }: VehicleQuestionSheet
     <Sheet
       isOpen
       onClose={onClose}
-      title="Is this the same vehicle?"
-      message={`Two logs that were started separately are now one. If “${source.name}” is a vehicle below, its days move there.`}
+      title={`Which vehicle is “${source.name}”?`}
+      message="Two logs that were started separately are now one. If both have this vehicle, merge them to keep its miles together."
     >
       <VehicleChoice
         key={source.id}

@@ -14,8 +14,7 @@ export const FAILURE_TEXTS: Record<SyncFailureCause, Notice> = {
   },
   quotaExceeded: {
     title: "iCloud storage is full",
-    message:
-      "New entries are only on this iPhone. Free up space in iPhone Settings › your name › iCloud.",
+    message: "New entries are only on this iPhone. Free up iCloud space in iPhone Settings.",
   },
   accountUnavailable: {
     title: "iCloud needs your attention",

@@ -27,6 +27,16 @@ export function createVehicleQuestion(
   return sourceIds.length > 0 && targetIds.length > 0 ? { sourceIds, targetIds } : null;
 }
 
+/** A question is stored just before the merge that brings its vehicles, which a crash can prevent. */
+export function isAnswerable(
+  question: VehicleQuestion | null,
+  vehicles: VehicleRecord[],
+): question is VehicleQuestion {
+  if (!question) return false;
+  const ids = [...question.sourceIds, ...question.targetIds];
+  return ids.every((id) => vehicles.some((vehicle) => vehicle.id === id));
+}
+
 /** Moves the month's days of one vehicle to another, and flags those that join an existing day. */
 export function createVehicleMergeEdit(sourceId: string, targetId: string): MonthEdit {
   return (month) => {

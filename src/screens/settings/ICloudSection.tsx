@@ -65,7 +65,7 @@ function describeStatus(status: SyncStatus, lastSyncText: string | undefined): S
 export function ICloudSection() {
   const { sync } = useServices();
   const { clock } = useAdapters();
-  const { status, state, question } = useSync();
+  const { status, state, question, vehicleQuestion } = useSync();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
 
@@ -78,7 +78,7 @@ export function ICloudSection() {
   const isSyncing = row.icon === RefreshCw;
   return (
     <>
-      <SectionHeader title="iCloud" />
+      <SectionHeader title="Sync" />
       <RowGroup>
         <ListRow
           variant="plain"
@@ -98,8 +98,8 @@ export function ICloudSection() {
         )}
       </RowGroup>
       {isSheetOpen && question && <SyncQuestionSheet question={question} onClose={closeSheet} />}
-      {isSheetOpen && !question && state.vehicleQuestion && (
-        <VehicleQuestionSheet question={state.vehicleQuestion} onClose={closeSheet} />
+      {isSheetOpen && !question && vehicleQuestion && (
+        <VehicleQuestionSheet question={vehicleQuestion} onClose={closeSheet} />
       )}
     </>
   );

@@ -7,7 +7,12 @@ import { INITIAL_SYNC_STATE, StoredSyncState, type SyncState } from "../../stora
 import type { Ledger } from "../ledger/Ledger";
 import { executeRun } from "./executeRun";
 import { SyncRun } from "./SyncRun";
-import { getFailureCause, type SyncQuestion, type SyncStatus } from "./syncStatus";
+import {
+  getFailureCause,
+  type SyncFailureCause,
+  type SyncQuestion,
+  type SyncStatus,
+} from "./syncStatus";
 
 /** Lets an edit and the routes that follow it go up together. */
 export const EDIT_DELAY_MS = 2000;
@@ -19,10 +24,18 @@ type Dependencies = Pick<
   "appLifecycle" | "clock" | "createId" | "network" | "storage" | "sync"
 >;
 
+interface SyncServiceState {
+  status: SyncStatus;
+  /** Why the last finished sync failed. Unlike `status`, it holds while the next one runs. */
+  lastFailureCause: SyncFailureCause | null;
+  state: SyncState;
+}
+
 /** Decides when to sync, runs one sync at a time and publishes its status. */
 export class SyncService {
-  readonly store = createStore<{ status: SyncStatus; state: SyncState }>(() => ({
+  readonly store = createStore<SyncServiceState>(() => ({
     status: { phase: "checking" },
+    lastFailureCause: null,
     state: INITIAL_SYNC_STATE,
   }));
   readonly state: StoredSyncState;
@@ -128,10 +141,12 @@ export class SyncService {
     try {
       this.store.setState({ state: await this.state.get() });
       run.reportStatus(await executeRun(run, approvedQuestionId));
+      this.store.setState({ lastFailureCause: null });
       this.failureCount = 0;
     } catch (error) {
       if (run.isCancelled) return;
-      run.reportStatus({ phase: "failed", cause: getFailureCause(error) });
+      const cause = getFailureCause(error);
+      this.store.setState({ status: { phase: "failed", cause }, lastFailureCause: cause });
       this.scheduleRetry(error);
     }
   }

@@ -1,3 +1,4 @@
+import { isAnswerable } from "../../domain/edits/logMergeEdits";
 import { PROFILE_DOCUMENT } from "../../storage/documents";
 import { ChangeDownloader } from "./ChangeDownloader";
 import { ChangeUploader } from "./ChangeUploader";
@@ -23,8 +24,10 @@ export async function executeRun(
 
   const downloader = new ChangeDownloader(run, await run.getLink());
   await downloader.downloadChanges();
+  const { vehicles } = (await ledger.repository.readForWrite(PROFILE_DOCUMENT)).records;
   // No other device should see a vehicle that is about to be merged.
-  if ((await state.get()).vehicleQuestion) return { phase: "awaitingVehicles" };
+  if (isAnswerable((await state.get()).vehicleQuestion, vehicles))
+    return { phase: "awaitingVehicles" };
   await reviveVehicles(ledger, downloader.changedKeys);
 
   const uploader = new ChangeUploader(run, downloader);
