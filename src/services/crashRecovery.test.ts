@@ -82,6 +82,32 @@ const ATOMIC_ACTIONS = {
     },
     run: (_, { device }) => device.routePendingLegs("2025-03-03"),
   },
+  "confirming an address": {
+    prepare: ({ stops }, { stop }) =>
+      stops.setLocation(stop, { ...createLocation("B"), addressStatus: "unconfirmed" }),
+    run: ({ stops }, { stop }) => stops.confirmAddress(stop),
+  },
+  "retrying a leg": {
+    prepare: ({ stops }, { stop }) =>
+      stops.setLocation(stop, {
+        ...createLocation("N"),
+        lat: null,
+        lon: null,
+        addressStatus: "notFound",
+      }),
+    run: ({ legs }, { leg }) => legs.retry(leg),
+  },
+  "using last time's miles": {
+    prepare: ({ stops }, { stop }) => stops.setLocation(stop, createLocation("N")),
+    run: ({ legs }, { leg }) => legs.reuseRoute(leg, leg),
+  },
+  "checking a combined day": {
+    prepare: async ({ ledger }, { day }) =>
+      void (await ledger.updateMonth("2026-12", () => ({
+        mergeFlags: [{ id: day.id, isRaised: true }],
+      }))),
+    run: ({ days }, { day }) => days.confirmMerge(day),
+  },
   "moving a day": { run: ({ days }, { day, vanId }) => days.move(day, vanId) },
   "adding a place": { run: ({ places }) => places.add({ ...createLocation("N"), name: "N" }) },
   "editing a place": { run: ({ places }, { place }) => places.edit(place.id, { name: "Office" }) },
