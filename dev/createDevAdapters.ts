@@ -25,7 +25,9 @@ function loadPlatformAdapters() {
 
 export function createDevAdapters() {
   const adapters = { ...createFakeAdapters(getApiUrl()), ...loadPlatformAdapters() };
-  // The fake store dates its periods, so it needs the clock that the app reads.
-  adapters.billing.clock = adapters.clock;
+  // These fakes compare times with the app's, so they need the clock that the app reads.
+  for (const fake of [adapters.billing, adapters.notifications, adapters.widget]) {
+    fake.clock = adapters.clock;
+  }
   return adapters;
 }

@@ -11,7 +11,7 @@ export class FakeNotifications implements Notifications {
   private readonly listeners = new Set<(data: unknown) => void>();
   private launchTap: LocalNotification | null = null;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(public clock: Clock) {}
 
   /** A change in the system settings, which no later prompt overrides. */
   setPermission(isPermitted: boolean): void {

@@ -8,7 +8,7 @@ export class FakeWidget implements Widget {
     entries: [],
   }));
 
-  constructor(private readonly clock: Clock) {}
+  constructor(public clock: Clock) {}
 
   setTimeline(entries: readonly WidgetTimelineEntry[]): void {
     this.store.setState({ entries });

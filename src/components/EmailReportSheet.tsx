@@ -109,7 +109,11 @@ function ReportTotals({ report }: { report: Report }) {
   );
 }
 
-function ReportWarning({ report: { missingMonths, unresolvedLegCount } }: { report: Report }) {
+function ReportWarning({
+  report: { days, missingMonths, unresolvedLegCount },
+}: {
+  report: Report;
+}) {
   if (missingMonths.length > 0) {
     return (
       <Banner
@@ -118,6 +122,9 @@ function ReportWarning({ report: { missingMonths, unresolvedLegCount } }: { repo
         message={`${missingMonths.map(formatMonth).join(", ")} can’t be read. Choose another period, or see Settings.`}
       />
     );
+  }
+  if (days.every((day) => day.legs.length === 0)) {
+    return <Banner title="No legs in this period" message="The report will show 0 miles." />;
   }
   if (unresolvedLegCount === 0) return null;
   return (

@@ -148,7 +148,7 @@ export function TodayWidget(props: TodayWidgetProps, environment: WidgetEnvironm
       {isMedium && (
         <VStack spacing={8}>
           {renderCard("TOTAL", totalMiles, "mi")}
-          {renderCard("STOPS", String(stopCount), stopUnit)}
+          {renderCard("STOPS", String(stopCount), "logged")}
         </VStack>
       )}
     </HStack>

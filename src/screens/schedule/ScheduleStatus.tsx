@@ -86,7 +86,7 @@ export function ScheduleStatus({ schedule }: { schedule: ReportSchedule }) {
           </Text>
           {schedule.enabled && (
             <Text variant="caption" tone="secondary">
-              From {formatTime(nextSendTime.minuteOfDay)} · Covers{" "}
+              After {formatTime(nextSendTime.minuteOfDay)} · Covers{" "}
               {formatReportPeriod(nextSend.period)}
             </Text>
           )}

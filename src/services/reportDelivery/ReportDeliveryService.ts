@@ -2,7 +2,7 @@ import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
 import { getToday, shiftDate } from "../../domain/dates";
-import type { Period } from "../../domain/periods";
+import { listMonthsInPeriod, type Period } from "../../domain/periods";
 import { deriveId } from "../../domain/records/ids";
 import type { ReportSchedule } from "../../domain/records/profile";
 import {
@@ -145,8 +145,13 @@ export class ReportDeliveryService {
 
   /** The shortest period that contains every recent mail whose CSV would differ now. */
   async findEditedPeriod(): Promise<Period | null> {
+    const { sentReports } = this.outbox.store.getState();
+    // One load, since the screen calls this again each time that the loaded months change.
+    const months = new Set(sentReports.flatMap(({ period }) => listMonthsInPeriod(period)));
+    await this.dependencies.ledger.loadMonths([...months]);
+
     let editedPeriod: Period | null = null;
-    for (const { period, csvHash } of this.outbox.store.getState().sentReports) {
+    for (const { period, csvHash } of sentReports) {
       const currentHash = await this.dependencies.sender.getCsvHash(period);
       if (currentHash !== null && currentHash !== csvHash)
         editedPeriod = mergePeriods(editedPeriod ?? period, period);
