@@ -43,7 +43,9 @@ const runtimeGlobals = {
   _jsxFileName: "TodayWidget.tsx",
   HStack: createStack("row"),
   VStack: createStack("column"),
-  Spacer: () => <View style={{ flex: 1 }} />,
+  Spacer: ({ minLength }: { minLength: number }) => (
+    <View style={{ flex: 1, minWidth: minLength }} />
+  ),
   Image: ({ size, color }: { size: number; color: string }) => (
     <CarFront size={size + 2} color={color} />
   ),

@@ -133,15 +133,20 @@ export function TodayWidget(props: TodayWidgetProps, environment: WidgetEnvironm
           {renderEyebrow("TODAY")}
         </HStack>
         <Spacer minLength={0} />
-        {renderText(businessMiles, isMedium ? 48 : 36, colors.accent, true)}
+        {renderText(
+          businessMiles,
+          isMedium && businessMiles.length <= 4 ? 48 : 36,
+          colors.accent,
+          true,
+        )}
         {renderText("business miles", 13, colors.secondary)}
         {warning !== "" && renderText(warning, 11, colors.warning)}
         {!isMedium && <Spacer minLength={0} />}
         {!isMedium && (
           <HStack spacing={0}>
-            {renderFigure(totalMiles, "total", 14)}
-            <Spacer minLength={4} />
-            {renderFigure(String(stopCount), stopUnit, 14)}
+            {renderFigure(totalMiles, "total", 13)}
+            <Spacer minLength={6} />
+            {renderFigure(String(stopCount), stopUnit, 13)}
           </HStack>
         )}
       </VStack>
