@@ -1,7 +1,7 @@
 import Landmark from "lucide-react-native/icons/landmark";
 import { useState } from "react";
 
-import { createRateEdit } from "../domain/edits/bulkEdits";
+import { createIrsRateEdit } from "../domain/edits/bulkEdits";
 import { isIrsRateOutdated } from "../domain/outdatedRates";
 import { useLedger, useRecentDays } from "../store/ledgerHooks";
 import { BulkEditSheet } from "./BulkEditSheet";
@@ -11,11 +11,7 @@ import { useSaveAction } from "./useSaveAction";
 
 /** Gives the table's rate to the days that were logged before the app knew it. */
 export const IRS_RATE_UPDATE_REQUEST: BulkEditRequest = {
-  edit: (month, context) => {
-    const { irsRates } = context.rateSetting;
-    const edit = createRateEdit((day) => isIrsRateOutdated(day, irsRates));
-    return edit(month, { ...context, rateSetting: { irsRates, customRateMills: null } });
-  },
+  edit: createIrsRateEdit(isIrsRateOutdated),
   title: "Apply to past days?",
   message: "These days were logged before the app had their IRS rate.",
 };

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { getMonthKey, getYear } from "../domain/dates";
@@ -20,9 +21,15 @@ function formatLineDates({ firstDate, lastDate }: RateLine, { period }: Report):
     : `${firstMonth}–${formatDate(lastDate, pattern)}`;
 }
 
+interface RateBreakdownProps {
+  report: Report;
+  /** Further `BreakdownLine`s. */
+  children?: ReactNode;
+}
+
 /** Miles × rate at each rate of `report`, with the rounding that makes them add up to its deduction. */
-export function RateBreakdown({ report }: { report: Report }) {
-  if (report.rateLines.length === 0) return null;
+export function RateBreakdown({ report, children }: RateBreakdownProps) {
+  if (report.rateLines.length === 0 && !children) return null;
   return (
     <Card className="gap-2">
       {report.rateLines.map((line) => (
@@ -38,11 +45,12 @@ export function RateBreakdown({ report }: { report: Report }) {
           amount={formatDollarChange(report.roundingCents)}
         />
       )}
+      {children}
     </Card>
   );
 }
 
-function BreakdownLine({ label, amount }: { label: string; amount: string }) {
+export function BreakdownLine({ label, amount }: { label: string; amount: string }) {
   return (
     <View
       accessible

@@ -15,6 +15,7 @@ import { RateService } from "./ledger/RateService";
 import { StopService } from "./ledger/StopService";
 import { VehicleService } from "./ledger/VehicleService";
 import { LegResolver } from "./LegResolver";
+import { OdometerService } from "./OdometerService";
 import { ArrivalService } from "./reminders/ArrivalService";
 import { ReminderService } from "./reminders/ReminderService";
 import { ReportDeliveryService } from "./reportDelivery/ReportDeliveryService";
@@ -47,7 +48,8 @@ export function createServices(adapters: Adapters) {
     syncLedger: () => sync.ensureCompleteLog(),
   });
   const widget = new WidgetService({ ...adapters, calendar, ledger });
-  const deviceServices = [reminders, reportDelivery, widget];
+  const odometer = new OdometerService(ledger, adapters.storage);
+  const deviceServices = [odometer, reminders, reportDelivery, widget];
 
   return {
     adapters,
@@ -61,6 +63,7 @@ export function createServices(adapters: Adapters) {
     ledger,
     legResolver,
     legs: new LegService(ledger, dayEditor, legResolver),
+    odometer,
     places,
     queryClient,
     rates: new RateService(ledger, api, adapters.storage),

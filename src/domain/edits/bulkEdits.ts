@@ -1,3 +1,4 @@
+import type { IrsRateTable } from "../../../contract/irsRates";
 import { getYear } from "../dates";
 import type { Day, Month } from "../day";
 import { createLocationFromPlace, getLocationKey, isAtPlace } from "../location";
@@ -17,6 +18,17 @@ export function createRateEdit(includesDay: (day: Day) => boolean = () => true):
       return isUnchanged ? [] : [createDayRecord(day, rate)];
     }),
   });
+}
+
+/** Gives each day that passes `includesDay` the IRS rate for its date, whatever the setting is. */
+export function createIrsRateEdit(
+  includesDay: (day: Day, irsRates: IrsRateTable) => boolean,
+): MonthEdit {
+  return (month, context) => {
+    const { irsRates } = context.rateSetting;
+    const edit = createRateEdit((day) => includesDay(day, irsRates));
+    return edit(month, { ...context, rateSetting: { irsRates, customRateMills: null } });
+  };
 }
 
 /**

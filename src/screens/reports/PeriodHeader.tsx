@@ -1,18 +1,7 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { View } from "react-native";
-
-import {
-  Badge,
-  IconButton,
-  ListRow,
-  RowGroup,
-  SegmentedControl,
-  Text,
-  type SegmentOption,
-} from "../../components/ui";
+import { SteppedHeadline } from "../../components/SteppedHeadline";
+import { ListRow, RowGroup, SegmentedControl, type SegmentOption } from "../../components/ui";
 import { getMonthKey, getYear } from "../../domain/dates";
-import { formatDateRange, formatDollars, formatMonth } from "../../domain/format";
+import { formatDateRange, formatMonth } from "../../domain/format";
 import type { Report } from "../../domain/report";
 import { useAdapters } from "../../platform/AdaptersContext";
 import { useThemeColors } from "../../theme/useThemeColors";
@@ -39,9 +28,7 @@ export function PeriodHeader({
   selection: PeriodSelection;
   report: Report | undefined;
 }) {
-  const { kind } = selection;
-  const label = formatHeadlineLabel(selection);
-  const amount = report ? formatDollars(report.deductionCents) : "…";
+  const { kind, hasPrevious, hasNext, step } = selection;
 
   return (
     <>
@@ -52,38 +39,12 @@ export function PeriodHeader({
         onChange={selection.selectKind}
       />
       {kind === "custom" && <CustomRange selection={selection} />}
-      <View className="flex-row items-center gap-2 py-1">
-        {kind !== "custom" && (
-          <IconButton
-            icon={ChevronLeft}
-            label={`Previous ${kind}`}
-            isDisabled={!selection.hasPrevious}
-            onPress={() => selection.step(-1)}
-          />
-        )}
-        <View
-          accessible
-          role="group"
-          aria-label={`${label} ${amount}${report?.isEstimate ? " estimate" : ""}`}
-          className="flex-1 items-center"
-        >
-          <Text variant="eyebrow" className="text-center">
-            {label}
-          </Text>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {amount}
-          </Text>
-          {report?.isEstimate && <Badge label="Estimate" tone="warning" />}
-        </View>
-        {kind !== "custom" && (
-          <IconButton
-            icon={ChevronRight}
-            label={`Next ${kind}`}
-            isDisabled={!selection.hasNext}
-            onPress={() => selection.step(1)}
-          />
-        )}
-      </View>
+      <SteppedHeadline
+        label={formatHeadlineLabel(selection)}
+        amountCents={report?.deductionCents}
+        isEstimate={report?.isEstimate}
+        stepper={kind === "custom" ? undefined : { unit: kind, hasPrevious, hasNext, onStep: step }}
+      />
     </>
   );
 }

@@ -1,11 +1,16 @@
+import { router } from "expo-router";
 import ChartColumn from "lucide-react-native/icons/chart-column";
+import FileText from "lucide-react-native/icons/file-text";
 import { View } from "react-native";
 
 import { MissingMonthsBanner } from "../../components/MissingMonthsBanner";
 import { RateBreakdown } from "../../components/RateBreakdown";
-import { Banner, EmptyState, StatCard } from "../../components/ui";
-import { formatCount, formatMiles } from "../../domain/format";
+import { ReviewRow } from "../../components/ReviewRow";
+import { EmptyState, ListRow, StatCard } from "../../components/ui";
+import { getYear } from "../../domain/dates";
+import { formatMiles } from "../../domain/format";
 import type { Report } from "../../domain/report";
+import { useToday } from "../../store/ledgerHooks";
 import { MilesChart } from "./MilesChart";
 
 export function ReportSummary({ report }: { report: Report }) {
@@ -41,13 +46,23 @@ export function ReportSummary({ report }: { report: Report }) {
           <RateBreakdown report={report} />
         </>
       )}
-      {report.unresolvedLegCount > 0 && (
-        <Banner
-          tone="warning"
-          title={`${formatCount(report.unresolvedLegCount, "leg has", "legs have")} no miles yet`}
-          message="A leg counts as 0 until it has a route or you enter its miles."
-        />
-      )}
+      <ReviewRow report={report} />
+      <TaxYearRow report={report} />
     </>
+  );
+}
+
+/** Opens the last year that `report` covers. */
+function TaxYearRow({ report: { period, vehicleId } }: { report: Report }) {
+  const year = Math.min(getYear(period.endDate), getYear(useToday()));
+  return (
+    <ListRow
+      icon={FileText}
+      title={`${year} tax summary`}
+      subtitle="Schedule C figures and the PDF log"
+      onPress={() =>
+        router.push({ pathname: "/tax-year", params: { year, ...(vehicleId && { vehicleId }) } })
+      }
+    />
   );
 }

@@ -4,6 +4,7 @@ import { memo, useRef, useState, type ReactNode } from "react";
 import type { ScrollView } from "react-native";
 
 import { AdBanner } from "../../components/AdBanner";
+import { ReadOnlyNotice } from "../../components/ReadOnlyNotice";
 import { EmptyState, IconButton, LoadingState, Screen, Text } from "../../components/ui";
 import { VehicleFilter } from "../../components/VehicleFilter";
 import type { DayKey } from "../../domain/day";
@@ -13,7 +14,7 @@ import { useDay, useProfile } from "../../store/ledgerHooks";
 import { useAllowances } from "../../store/useAllowances";
 import { DayActions } from "./DayActions";
 import { DayFooter } from "./DayFooter";
-import { MergeNotice, MonthProblemNotice, ReadOnlyNotice } from "./DayNotices";
+import { MergeNotice, MonthProblemNotice } from "./DayNotices";
 import { NextStops } from "./NextStops";
 import { ReorderSheet } from "./ReorderSheet";
 import { StopChain } from "./StopChain";

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import DatabaseZap from "lucide-react-native/icons/database-zap";
-import Lock from "lucide-react-native/icons/lock";
 import Merge from "lucide-react-native/icons/merge";
 
 import { Banner, EmptyState } from "../../components/ui";
@@ -11,18 +10,6 @@ import { formatMonth } from "../../domain/format";
 import type { DocumentProblem } from "../../domain/LedgerError";
 import { useDay } from "../../store/ledgerHooks";
 import { useServices } from "../../store/ServicesContext";
-
-export function ReadOnlyNotice() {
-  return (
-    <Banner
-      icon={Lock}
-      title="This vehicle is read-only"
-      message="Without a subscription, only your default vehicle can be changed."
-      action={{ label: "Subscribe", onPress: () => router.navigate("/subscription") }}
-      secondaryAction={{ label: "Change default", onPress: () => router.navigate("/vehicles") }}
-    />
-  );
-}
 
 export function MergeNotice({ dayKey }: { dayKey: DayKey }) {
   const { days } = useServices();

@@ -2,11 +2,11 @@ import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
+import { UnresolvedLegCard } from "../../components/UnresolvedLegCard";
 import type { Leg } from "../../domain/leg";
 import type { ColorName } from "../../theme/colors";
 import { useThemeColors } from "../../theme/useThemeColors";
 import { ReadyLegCard } from "./ReadyLegCard";
-import { UnresolvedLegCard } from "./UnresolvedLegCard";
 
 function getLineColor({ status, tag }: Leg): ColorName {
   if (status === "pending") return "warning";

@@ -1,6 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Pressable, useWindowDimensions, View } from "react-native";
 
+import { formatLegName, openLegRoute, type LegCardProps } from "../../components/legCard";
 import { TagToggle } from "../../components/TagToggle";
 import { Card, Figure, Icon, mergeClassNames, Text } from "../../components/ui";
 import { useSaveAction } from "../../components/useSaveAction";
@@ -10,7 +11,6 @@ import { getLocationKey } from "../../domain/location";
 import type { Tag } from "../../domain/records/month";
 import { useAdapters } from "../../platform/AdaptersContext";
 import { useServices } from "../../store/ServicesContext";
-import { formatLegName, openLegRoute, type LegCardProps } from "./legCard";
 
 /** Below this width, divided by the font scale, the toggle sits under the miles instead of beside them. */
 const MIN_INLINE_WIDTH = 345;

@@ -1,4 +1,5 @@
 import { IrsRateUpdateBanner } from "../../components/IrsRateUpdateBanner";
+import { OdometerBanner } from "../../components/odometer/OdometerBanner";
 import { OverdueReportBanner } from "../../components/OverdueReportBanner";
 import { SyncNotices } from "../../components/sync/SyncNotices";
 
@@ -9,6 +10,7 @@ export function TodayNotices() {
       <SyncNotices />
       <OverdueReportBanner />
       <IrsRateUpdateBanner />
+      <OdometerBanner />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import type { Leg } from "../../domain/leg";
+import type { Leg } from "../domain/leg";
 
 export interface LegCardProps {
   leg: Leg;

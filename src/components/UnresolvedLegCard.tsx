@@ -3,12 +3,12 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Button, Card, Icon, mergeClassNames, Spinner, Text } from "../../components/ui";
-import { useSaveAction } from "../../components/useSaveAction";
-import { formatMiles } from "../../domain/format";
-import type { Leg } from "../../domain/leg";
-import { useServices } from "../../store/ServicesContext";
-import { useEarlierLeg } from "../../store/useEarlierLeg";
+import { Button, Card, Icon, mergeClassNames, Spinner, Text } from "./ui";
+import { useSaveAction } from "./useSaveAction";
+import { formatMiles } from "../domain/format";
+import type { Leg } from "../domain/leg";
+import { useServices } from "../store/ServicesContext";
+import { useEarlierLeg } from "../store/useEarlierLeg";
 import { formatLegName, openLegRoute, type LegCardProps } from "./legCard";
 
 const STATE_CONTENTS = {

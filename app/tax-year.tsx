@@ -1,0 +1,1 @@
+export { TaxYearScreen as default } from "../src/screens/taxYear/TaxYearScreen";

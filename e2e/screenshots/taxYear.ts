@@ -1,0 +1,58 @@
+import type { Page } from "playwright-core";
+
+import type { ScreenState } from "../support/screenState";
+
+const TAX_YEAR = { scenario: "subscriber", path: "/tax-year" } as const;
+const JANUARY = "2027-01-12T16:30:00-06:00";
+
+async function enterReadings(page: Page, start: string, end: string): Promise<void> {
+  await page.getByRole("button", { name: /^Start of 2026/ }).click();
+  await page.getByRole("textbox", { name: "Start of 2026" }).fill(start);
+  await page.getByRole("textbox", { name: "End of 2026" }).fill(end);
+  await page.getByRole("button", { name: "Save" }).click();
+}
+
+export const states: ScreenState[] = [
+  { ...TAX_YEAR, name: "tax-year" },
+  { ...TAX_YEAR, name: "tax-year-empty", scenario: "empty" },
+  { ...TAX_YEAR, name: "tax-year-estimate", now: JANUARY },
+  {
+    ...TAX_YEAR,
+    name: "tax-year-complete",
+    async prepare(page) {
+      await page.evaluate(() =>
+        dev.services.vehicles.edit("vehicle-car", { placedInServiceDate: "2023-03-14" }),
+      );
+      await enterReadings(page, "41,050", "56,890");
+      await page.getByText("Total miles").waitFor();
+    },
+  },
+  {
+    ...TAX_YEAR,
+    name: "tax-year-odometer-low",
+    async prepare(page) {
+      await enterReadings(page, "41,050", "42,000");
+      await page.getByText("The odometer shows fewer miles").waitFor();
+      await page.getByText("aren’t tax advice").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    ...TAX_YEAR,
+    name: "tax-year-odometer-invalid",
+    async prepare(page) {
+      await enterReadings(page, "41,050", "56k");
+      await page.getByText("Enter the miles on your odometer").waitFor();
+    },
+  },
+  {
+    ...TAX_YEAR,
+    name: "tax-year-service-date",
+    prepare: (page) => page.getByRole("button", { name: /^Line 43/ }).click(),
+  },
+  {
+    name: "tax-year-new-year-banner",
+    scenario: "subscriber",
+    now: JANUARY,
+    prepare: (page) => page.getByText("What does your odometer say?").waitFor(),
+  },
+];
