@@ -157,6 +157,6 @@ test("a report that covers a damaged month says that it is incomplete", async ()
 
 test("a row of the table opens its day", async () => {
   const { getPathname } = await renderReports([{ date: "2026-12-01" }]);
-  await press("button", /^Dec 1 /);
+  fireEvent.press(await screen.findByText("Dec 1"));
   await waitFor(() => expect(getPathname()).toBe("/day"));
 });
