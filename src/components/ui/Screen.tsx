@@ -2,10 +2,11 @@ import { useFocusEffect } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import { useCallback, useState, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN } from "../../theme/metrics";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { mergeClassNames } from "./mergeClassNames";
 import { navigateBack } from "./navigateBack";
@@ -99,20 +100,14 @@ export function Screen({
           <View className="min-w-11 flex-row justify-end gap-2">{headerTrailing}</View>
         </View>
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="interactive"
-            contentContainerStyle={{
-              flexGrow: 1,
-              paddingBottom: SCREEN_MARGIN + (footer ? 0 : insets.bottom),
-            }}
+            bottomPadding={SCREEN_MARGIN + (footer ? 0 : insets.bottom)}
+            contentClassName={mergeClassNames("grow gap-2 px-4", contentClassName)}
           >
-            <View className={mergeClassNames("grow gap-2 px-4", contentClassName)}>
-              {titleRow}
-              {children}
-            </View>
-          </ScrollView>
+            {titleRow}
+            {children}
+          </FormScrollView>
         ) : (
           <View className={mergeClassNames("flex-1", contentClassName)}>
             {titleRow}

@@ -1,10 +1,11 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
-import { useContext, useState, type ReactNode } from "react";
+import { useContext, useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { typeRamp } from "../../theme/metrics";
 import { useThemeColors } from "../../theme/useThemeColors";
+import { FocusedFieldContext } from "./FormScrollView";
 import { Icon } from "./Icon";
 import { mergeClassNames } from "./mergeClassNames";
 import { IsInsideSheetContext } from "./Sheet";
@@ -58,8 +59,16 @@ export function TextField({
   const focusState = isFocused ? "focused" : "idle";
   const message = error || hint;
 
+  const containerRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+  useEffect(() => {
+    if (!isFocused) return;
+    setFocusedField(containerRef.current);
+    return () => setFocusedField(null);
+  }, [isFocused, setFocusedField]);
+
   return (
-    <View className={mergeClassNames("gap-1.5", className)}>
+    <View ref={containerRef} collapsable={false} className={mergeClassNames("gap-1.5", className)}>
       {!isLabelHidden && (
         <Text variant="label" tone="secondary">
           {label}
