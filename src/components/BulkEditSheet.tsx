@@ -97,7 +97,7 @@ function OpenBulkEditSheet({ edit, title, message, preview, onClose }: BulkEditO
       )}
       {preview.years.some(({ year }) => year < currentYear) && (
         <Text variant="caption" tone="secondary">
-          Leave a year unticked if you’ve already filed its tax return.
+          Leave a year unchecked if you’ve already filed its tax return.
         </Text>
       )}
       {preview.missingMonths.length > 0 && (

@@ -16,6 +16,8 @@ interface HomeFieldsProps {
   /** Oldest first. */
   answers: YearAnswer[];
   error?: string;
+  /** Called when the question appears, so that the form can scroll to it. */
+  onQuestionLayout: () => void;
   onHomeChange: (isHome: boolean) => void;
   onAnswer: (year: number, isMainPlaceOfBusiness: boolean) => void;
 }
@@ -30,6 +32,7 @@ export function HomeFields({
   otherHomeName,
   answers,
   error,
+  onQuestionLayout,
   onHomeChange,
   onAnswer,
 }: HomeFieldsProps) {
@@ -44,7 +47,7 @@ export function HomeFields({
         onChange={onHomeChange}
       />
       {isHome && (
-        <View className="gap-1 py-3">
+        <View className="gap-1 py-3" onLayout={onQuestionLayout}>
           <Text variant="headline">Is home your main place of business?</Text>
           <Text variant="caption" tone="secondary">
             If not, legs from and to home are commuting, which generally isn’t deductible. They

@@ -43,6 +43,7 @@ export function PlaceForm({ place }: { place: Place | undefined }) {
 
   const answers = useHomeOfficeAnswers(draft.homeOfficeAnswers);
   const parsed = parsePlaceDraft(draft, answers.at(-1)?.answer !== null);
+  const isCommuteEndpoint = draft.isHome && answers.at(-1)?.answer === false;
   const errors = isSubmitted ? parsed.errors : {};
   const hasChanges = JSON.stringify(draft) !== JSON.stringify(createPlaceDraft(place));
 
@@ -121,6 +122,11 @@ export function PlaceForm({ place }: { place: Place | undefined }) {
           value={draft.defaultTag}
           onChange={(defaultTag) => updateDraft({ defaultTag })}
         />
+        {isCommuteEndpoint && (
+          <Text variant="caption" tone="secondary">
+            Commuting starts as Personal, whatever you choose here.
+          </Text>
+        )}
       </View>
       <TextField
         label="Usual purpose"
@@ -137,6 +143,7 @@ export function PlaceForm({ place }: { place: Place | undefined }) {
         otherHomeName={otherHome?.name}
         answers={answers}
         error={errors.homeOffice}
+        onQuestionLayout={() => !place?.isHome && scrollViewRef.current?.scrollToEnd()}
         onHomeChange={(isHome) => updateDraft({ isHome })}
         onAnswer={(year, answer) =>
           updateDraft({ homeOfficeAnswers: { ...draft.homeOfficeAnswers, [year]: answer } })

@@ -1,6 +1,7 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { BulkEditSheet } from "../../components/BulkEditSheet";
+import { DiscardGuard } from "../../components/DiscardGuard";
 import { createRateDraft, parseRateDraft, RateForm } from "../../components/RateForm";
 import { Button, navigateBack, Screen, Text } from "../../components/ui";
 import { useBulkEditOffer } from "../../components/useBulkEditOffer";
@@ -15,19 +16,25 @@ export function RateScreen() {
   const [draft, setDraft] = useState(() => createRateDraft(customRateMills));
   const [error, setError] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
   const { offer, showOffer } = useBulkEditOffer();
   const runSaveAction = useSaveAction();
+  const rate = parseRateDraft(draft);
+  const hasChanges = rate.ok ? rate.value !== customRateMills : draft.customRateText !== "";
+
+  useEffect(() => {
+    if (isSaved) navigateBack();
+  }, [isSaved]);
 
   async function saveRate() {
-    const rate = parseRateDraft(draft);
     if (!rate.ok) return setError(rate.message);
-    if (rate.value === customRateMills) return navigateBack();
+    if (!hasChanges) return navigateBack();
 
     setIsSaving(true);
     await runSaveAction(async () => {
       await rates.setCustomRate(rate.value);
       await showOffer(createRateOfferRequest(rate.value));
-      navigateBack();
+      setIsSaved(true);
     });
     setIsSaving(false);
   }
@@ -50,6 +57,7 @@ export function RateScreen() {
         A new rate applies to new days. After you save, you can choose to update past days too.
       </Text>
       <BulkEditSheet offer={offer} />
+      <DiscardGuard hasUnsavedInput={hasChanges && !isSaved} />
     </Screen>
   );
 }

@@ -1,12 +1,8 @@
 import { router, useIsFocused } from "expo-router";
-import BadgeCheck from "lucide-react-native/icons/badge-check";
-import CalendarX from "lucide-react-native/icons/calendar-x";
-import CreditCard from "lucide-react-native/icons/credit-card";
-import Sparkles from "lucide-react-native/icons/sparkles";
 import { useEffect } from "react";
 import { View } from "react-native";
 
-import { Button, EmptyState, navigateBack, Screen, showToast, Text } from "../../components/ui";
+import { Button, navigateBack, Screen, showToast, Text } from "../../components/ui";
 import { useRestorePurchases } from "../../components/useRestorePurchases";
 import { useServices } from "../../store/ServicesContext";
 import { useSubscription } from "../../store/useSubscription";
@@ -16,14 +12,6 @@ import { PurchaseFooter } from "./PurchaseFooter";
 import { formatRenewalTerms, getHeadline } from "./subscriptionText";
 import { useProduct } from "./useProduct";
 
-const STATUS_ICONS = {
-  free: { icon: Sparkles, tone: "accent" },
-  trial: { icon: BadgeCheck, tone: "accent" },
-  subscriber: { icon: BadgeCheck, tone: "accent" },
-  grace: { icon: CreditCard, tone: "warning" },
-  lapsed: { icon: CalendarX, tone: "warning" },
-} as const;
-
 export function SubscriptionScreen() {
   const { subscription, adapters } = useServices();
   const state = useSubscription();
@@ -32,6 +20,7 @@ export function SubscriptionScreen() {
   const { result, reloadProduct } = useProduct();
   const { isRestoring, restorePurchases } = useRestorePurchases();
   const { isSubscriber } = state.allowances;
+  const headline = getHeadline(state, adapters.clock, gatedAction?.feature);
 
   // A purchase, a restore and a late approval all continue the action that opened this screen.
   useEffect(() => {
@@ -62,18 +51,18 @@ export function SubscriptionScreen() {
         )
       }
     >
-      <EmptyState
-        className="grow-0 gap-1 px-0 pb-1 pt-0"
-        {...STATUS_ICONS[state.status]}
-        {...getHeadline(state, adapters.clock, gatedAction?.feature)}
-      />
-      <FeatureList requestedFeature={gatedAction?.feature} />
-      {!isSubscriber && result?.status === "ok" && (
-        <Text variant="caption" tone="secondary" className="text-center">
-          {formatRenewalTerms(result.product)}
+      <View className="gap-1">
+        <Text
+          role="heading"
+          variant="title"
+          tone={state.status === "grace" ? "warning" : "primary"}
+        >
+          {headline.title}
         </Text>
-      )}
-      <View className="-mt-2 flex-row flex-wrap justify-center">
+        <Text tone="secondary">{headline.message}</Text>
+      </View>
+      <FeatureList requestedFeature={gatedAction?.feature} />
+      <View className="-my-2 flex-row flex-wrap justify-center">
         <Button
           label="Restore purchases"
           variant="ghost"
@@ -94,6 +83,11 @@ export function SubscriptionScreen() {
           onPress={() => router.push("/settings/terms")}
         />
       </View>
+      {!isSubscriber && result?.status === "ok" && (
+        <Text variant="caption" tone="secondary" className="text-center">
+          {formatRenewalTerms(result.product)}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -46,7 +46,7 @@ export function getHeadline(
   switch (status) {
     case "free":
       return {
-        title: "Less to remember, less to do at tax time",
+        title: "Be ready at tax time",
         message: "Logging days and on-screen reports are always free.",
       };
     case "trial":
