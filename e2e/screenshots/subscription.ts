@@ -72,6 +72,7 @@ export const states: ScreenState[] = [
         subscriptionAds.getAd("today"),
       );
       await setBillingState(page, "free", "Never forget a stop");
+      await page.getByText("Never forget a stop").scrollIntoViewIfNeeded();
     },
   },
 ];

@@ -16,7 +16,6 @@ export function AdBanner({ placement, className }: { placement: AdPlacement; cla
 
   return (
     <Card
-      aria-label={`Ad: ${ad.headline}. ${ad.body}`}
       className={mergeClassNames("min-h-11 flex-row items-center gap-3 py-2.5", className)}
       onPress={() => router.navigate("/subscription")}
     >

@@ -85,7 +85,7 @@ export function PurchaseFooter({ result, onRetry }: PurchaseFooterProps) {
           maxFontSizeMultiplier={1.5}
           className="text-center"
         >
-          {trialDayCount ? `First ${trialDayCount} days free. ` : ""}Renews yearly. Cancel any time.
+          {trialDayCount ? `${trialDayCount} days free. ` : ""}Renews until you cancel.
         </Text>
       </View>
       <Button
