@@ -26,7 +26,7 @@ test("names a full iCloud and what to do", async () => {
   await renderApp({ fakes, scenario: "empty", initialUrl: "/settings" });
 
   expect(await screen.findByText("iCloud storage is full")).toBeOnTheScreen();
-  expect(screen.getByText(/Free up space/)).toBeOnTheScreen();
+  expect(screen.getByText(/Free up iCloud space/)).toBeOnTheScreen();
 });
 
 test("uploads to another account only after the user agrees", async () => {
