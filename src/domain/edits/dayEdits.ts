@@ -127,7 +127,7 @@ function mergeIntoDay(
     if (!leg) continue;
     if (
       route?.status === "ready" &&
-      leg.status !== "ready" &&
+      leg.route?.status !== "ready" &&
       getLocationKey(leg.from) === getLocationKey(from)
     ) {
       changes.legRoutes.push(createRouteRecord(leg, route));

@@ -39,6 +39,13 @@ describe("repeat", () => {
     ]);
   });
 
+  test("copies the typed miles of a round trip between two stops at one location", async () => {
+    await source.addStops("H");
+    await source.setMiles(3, 12);
+    await services.days.repeat(source.getDay(), [date]);
+    expect(createDayFixture(services, { date }).getLeg(3).distanceTenths).toBe(120);
+  });
+
   test("uses each date's own rate and leaves out tolls", async () => {
     await services.days.repeat(source.getDay(), [date, "2026-07-01"]);
     expect((await services.ledger.loadMonths(["2026-06", "2026-07"])).days).toMatchObject([
