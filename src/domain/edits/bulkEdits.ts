@@ -5,8 +5,9 @@ import { createLocationFromPlace, getLocationKey, isAtPlace } from "../location"
 import { getHomeOfficeAnswer } from "../profile";
 import { getRate } from "../rates";
 import type { PlaceRecord } from "../records/profile";
+import { isCommuteEndpoint } from "./commuting";
 import type { MonthEdit } from "./context";
-import { createDayRecord, isCommuteEndpoint } from "./stopEdits";
+import { createDayRecord } from "./stopEdits";
 import { getDetailsOfStop } from "./tolls";
 
 /** Gives each day that passes `includesDay` the rate that the current setting has for its date. */

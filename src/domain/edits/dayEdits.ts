@@ -5,9 +5,10 @@ import { getLocationKey } from "../location";
 import { getRate, type Rate } from "../rates";
 import type { MonthChanges, Stop } from "../records/month";
 import { getArrivalAtMinute } from "./arrival";
+import { isCommuteEndpoint } from "./commuting";
 import { previewChanges, type EditContext } from "./context";
 import { createRouteRecord } from "./legEdits";
-import { createDayRecord, isCommuteEndpoint } from "./stopEdits";
+import { createDayRecord } from "./stopEdits";
 import { getDetailsOfStop } from "./tolls";
 
 /** When a day moves, two stops at one location this close in time are the same visit. */

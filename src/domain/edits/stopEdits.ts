@@ -1,13 +1,14 @@
-import { getYear, toTimestamp, type IsoDate } from "../dates";
+import { toTimestamp } from "../dates";
 import { compareStops, findDay, findDayOfStop, type Day, type DayKey, type Month } from "../day";
 import { requireFound } from "../LedgerError";
 import { isAtPlace, type StopLocation } from "../location";
-import { findHome, getHomeOfficeAnswer, type Profile } from "../profile";
+
 import { getRate, type Rate } from "../rates";
 import { deriveDayId } from "../records/ids";
 import type { DayRecord, MonthChanges, Stop } from "../records/month";
 import type { Fields } from "../records/version";
 import { getDefaultArrival, type Arrival } from "./arrival";
+import { isCommuteEndpoint } from "./commuting";
 import type { EditContext } from "./context";
 import { getDetailsOfStop, planTollsTransfer, transferTolls, type TollsTransfer } from "./tolls";
 
@@ -29,19 +30,6 @@ export function createDayRecord(
   { rateMills, rateSource }: Rate,
 ): Fields<DayRecord> {
   return { id: deriveDayId(date, vehicleId), date, vehicleId, rateMills, rateSource };
-}
-
-export function isCommuteEndpoint(
-  location: StopLocation,
-  date: IsoDate,
-  profile: Profile,
-): boolean {
-  const home = findHome(profile);
-  return (
-    home !== undefined &&
-    isAtPlace(location, home) &&
-    getHomeOfficeAnswer(profile, getYear(date)) === false
-  );
 }
 
 export function addStop(month: Month, newStop: NewStop, context: EditContext): MonthChanges {

@@ -57,6 +57,13 @@ describe("commuting", () => {
     expect(getTags()).toEqual(["business", "business"]);
   });
 
+  test("a day added for a year before the first answer follows that answer", async () => {
+    await markHome(false);
+    const lastYearDay = createDayFixture(services, { date: "2025-03-03" });
+    await lastYearDay.addStops("Home", "A");
+    expect(lastYearDay.getLeg(0).isCommute).toBe(true);
+  });
+
   test("a leg that is rebuilt from Home becomes a commute", async () => {
     await markHome(false);
     await day.addStops("Home", "A", "B");
