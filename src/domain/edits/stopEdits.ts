@@ -1,16 +1,17 @@
 import { toTimestamp } from "../dates";
 import { compareStops, findDay, findDayOfStop, type Day, type DayKey, type Month } from "../day";
 import { requireFound } from "../LedgerError";
-import { isAtPlace, type StopLocation } from "../location";
+import { getLocationKey, type StopLocation } from "../location";
 
 import { getRate, type Rate } from "../rates";
 import { deriveDayId } from "../records/ids";
-import type { DayRecord, MonthChanges, Stop } from "../records/month";
+import type { DayRecord, LegRoute, MonthChanges, Stop } from "../records/month";
 import type { Fields } from "../records/version";
 import { getDefaultArrival, type Arrival } from "./arrival";
 import { isCommuteEndpoint } from "./commuting";
 import type { EditContext } from "./context";
-import { getDetailsOfStop, planTollsTransfer, transferTolls, type TollsTransfer } from "./tolls";
+import { applyPlaceDefaults } from "./placeDefaults";
+import { planTollsTransfer, transferTolls, type TollsTransfer } from "./tolls";
 
 export interface NewStop extends DayKey {
   /** Adding the same id again changes nothing, which makes a repeated tap harmless. */
@@ -38,9 +39,7 @@ export function addStop(month: Month, newStop: NewStop, context: EditContext): M
 
   const day = findDay(month.days, newStop);
   const stops = day?.stops ?? [];
-  const place = context.profile.places.find((candidate) => isAtPlace(location, candidate));
-  const hasDefaults =
-    place !== undefined && (place.defaultNote !== "" || place.defaultTag !== "business");
+
   return {
     days: day ? [] : [createDayRecord(newStop, getRate(date, context.rateSetting))],
     stops: [
@@ -56,9 +55,7 @@ export function addStop(month: Month, newStop: NewStop, context: EditContext): M
         isDeleted: false,
       },
     ],
-    legDetails: hasDefaults
-      ? [{ ...getDetailsOfStop(month, id), tag: place.defaultTag, note: place.defaultNote }]
-      : [],
+    ...applyPlaceDefaults(month, { stopId: id, location }, context.profile),
   };
 }
 
@@ -132,6 +129,18 @@ export function setArrivalMinute(month: Month, stopId: string, minuteOfDay: numb
   return { stops: [editedStop], ...carryOverTolls(month, day, reordered) };
 }
 
+/** Miles typed before `stop` had coordinates apply to any location. This limits them to its current one. */
+function bindRoutesToLocation(month: Month, stop: Stop): LegRoute[] {
+  const locationKey = getLocationKey(stop);
+  return month.records.legRoutes.flatMap((route) => {
+    if (route.fromStopId === stop.id && route.fromLocationKey === null)
+      return { ...route, fromLocationKey: locationKey };
+    if (route.toStopId === stop.id && route.toLocationKey === null)
+      return { ...route, toLocationKey: locationKey };
+    return [];
+  });
+}
+
 export function setStopLocation(
   month: Month,
   stopId: string,
@@ -143,6 +152,8 @@ export function setStopLocation(
     stops: [
       { ...stop, ...location, isCommuteEndpoint: isCommuteEndpoint(location, stop.date, profile) },
     ],
+    legRoutes: stop.addressStatus === "confirmed" ? bindRoutesToLocation(month, stop) : [],
+    ...applyPlaceDefaults(month, { stopId, location, previousLocation: stop }, profile),
   };
 }
 

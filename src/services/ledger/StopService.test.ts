@@ -2,6 +2,7 @@ import { VAN_ID } from "../../../dev/scenarios/sampleProfile";
 import { createDayFixture, createTestLocation } from "../../../dev/testing/createDayFixture";
 import { createTestServices } from "../../../dev/testing/createTestServices";
 import { getArrivalMinute } from "../../domain/day";
+import { createLocationFromText } from "../../domain/location";
 import { getPeriod } from "../../domain/periods";
 import { loadReport } from "./loadReport";
 
@@ -156,6 +157,55 @@ describe("deleting", () => {
     await day.addStops("A");
     await services.stops.delete(day.getStop(0));
     expect((await services.ledger.loadMonths(["2026-12"])).days).toEqual([]);
+  });
+});
+
+describe("changing a location", () => {
+  const relocateStop = (index, label) =>
+    services.stops.setLocation(day.getStop(index), createTestLocation(label));
+
+  beforeEach(async () => {
+    for (const [name, defaultTag, defaultNote] of [
+      ["Gym", "personal", "Swim"],
+      ["Depot", "business", "Pickup"],
+    ])
+      await services.places.add({ ...createTestLocation(name), name, defaultTag, defaultNote });
+  });
+
+  test("the leg takes the new place's tag and purpose in place of the old one's", async () => {
+    await day.addStops("A", "Gym");
+    await relocateStop(1, "Depot");
+    expect(day.getLeg(0)).toMatchObject({ tag: "business", note: "Pickup" });
+  });
+
+  test("a tag and a purpose that the user set stay", async () => {
+    await day.addStops("A", "Gym");
+    await services.legs.edit(day.getLeg(0), { tag: "business", note: "Client" });
+    await relocateStop(1, "B");
+    await relocateStop(1, "Gym");
+    expect(day.getLeg(0)).toMatchObject({ tag: "business", note: "Client" });
+  });
+
+  describe("after miles were typed for an address without a match", () => {
+    beforeEach(async () => {
+      await day.addStops("A");
+      await services.stops.add({
+        ...day.key,
+        location: createLocationFromText("Quarry", "notFound"),
+      });
+      await day.setMiles(0, 30);
+      await relocateStop(1, "B");
+    });
+
+    test("the miles stay when the address is corrected", () => {
+      expect(day.getLeg(0)).toMatchObject({ distanceTenths: 300, routeSource: "manual" });
+    });
+
+    test("the leg is routed again when the stop then moves elsewhere", async () => {
+      await relocateStop(1, "C");
+      await services.legResolver.resolvePendingLegs();
+      expect(day.getLeg(0)).toMatchObject({ distanceTenths: 62, routeSource: "proposed" });
+    });
   });
 });
 
