@@ -1,5 +1,5 @@
 import { getLocationKey } from "./location";
-import { deriveLegId } from "./records/ids";
+import { deriveLegId, deriveRouteId } from "./records/ids";
 import { compareText, getRoutePrecedence } from "./records/merge";
 import type { Alternative, LegDetails, LegRoute, Stop, Tag } from "./records/month";
 
@@ -30,11 +30,17 @@ function countLocationKeys(route: LegRoute): number {
   return Number(route.fromLocationKey !== null) + Number(route.toLocationKey !== null);
 }
 
+/** False when a location key was filled in afterwards. Later edits of the leg go to another record. */
+function hasOriginalKeys({ id, legId, fromLocationKey, toLocationKey }: LegRoute): boolean {
+  return id === deriveRouteId(legId, fromLocationKey, toLocationKey);
+}
+
 /** Orders the best first. A route with more location keys was set later, once a stop had been located. */
 function compareRoutes(a: LegRoute, b: LegRoute): number {
   return (
     getRoutePrecedence(b) - getRoutePrecedence(a) ||
     countLocationKeys(b) - countLocationKeys(a) ||
+    Number(hasOriginalKeys(b)) - Number(hasOriginalKeys(a)) ||
     compareText(a.id, b.id)
   );
 }

@@ -4,7 +4,7 @@ import type { Leg } from "../leg";
 import { requireFound } from "../LedgerError";
 import { getLocationKey } from "../location";
 import { convertMetersToTenths } from "../money";
-import { deriveId } from "../records/ids";
+import { deriveId, deriveRouteId } from "../records/ids";
 import type { LegRoute, MonthChanges, Tag } from "../records/month";
 import type { Fields } from "../records/version";
 import { getDetailsOfStop } from "./tolls";
@@ -50,7 +50,7 @@ export function createRouteRecord(
   const [fromLocationKey = null, toLocationKey = null] = [from, to].map((stop) =>
     value.isSetByUser && stop.lat === null ? null : getLocationKey(stop),
   );
-  const id = deriveId("route", legId, fromLocationKey, toLocationKey);
+  const id = deriveRouteId(legId, fromLocationKey, toLocationKey);
   return {
     ...value,
     id,

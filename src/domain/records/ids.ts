@@ -16,3 +16,11 @@ export function deriveDayId(date: IsoDate, vehicleId: string): string {
 export function deriveLegId(fromStopId: string, toStopId: string): string {
   return deriveId("leg", fromStopId, toStopId);
 }
+
+export function deriveRouteId(
+  legId: string,
+  fromLocationKey: string | null,
+  toLocationKey: string | null,
+): string {
+  return deriveId("route", legId, fromLocationKey, toLocationKey);
+}

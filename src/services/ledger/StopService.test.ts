@@ -201,6 +201,13 @@ describe("changing a location", () => {
       expect(day.getLeg(0)).toMatchObject({ distanceTenths: 300, routeSource: "manual" });
     });
 
+    test("later miles apply again when the stop moves away and back", async () => {
+      await day.setMiles(0, 25);
+      await relocateStop(1, "C");
+      await relocateStop(1, "B");
+      expect(day.getLeg(0).distanceTenths).toBe(250);
+    });
+
     test("the leg is routed again when the stop then moves elsewhere", async () => {
       await relocateStop(1, "C");
       await services.legResolver.resolvePendingLegs();
