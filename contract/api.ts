@@ -32,7 +32,7 @@ export const geocodeResponseSchema = z
 export const routesRequestSchema = z.object({ from: coordinateSchema, to: coordinateSchema });
 export type RoutesRequest = z.infer<typeof routesRequestSchema>;
 
-export const routeSchema = z.object({
+const routeSchema = z.object({
   distanceM: z.number().nonnegative(),
   durationS: z.number().nonnegative(),
   /** Encoded polyline, precision 5. */

@@ -10,7 +10,7 @@ import { sumTotals, type Report } from "./report";
 const MAX_DAY_BAR_COUNT = 31;
 const MAX_MONTH_BAR_COUNT = 18;
 
-export interface ChartBar extends Totals {
+interface ChartBar extends Totals {
   /** A date, a month or a year: the prefix of the dates that the bar covers. */
   key: string;
   /** Empty where the bars are too narrow for each to have one. */

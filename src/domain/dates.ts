@@ -13,7 +13,7 @@ export interface TimeZone {
   getUtcOffsetMinutes(timestamp: number): number;
 }
 
-export interface LocalTime {
+interface LocalTime {
   date: IsoDate;
   minuteOfDay: number;
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 export const YEARLY_PRODUCT_ID = "mileage_ledger_yearly";
 export const FREE_PLACE_LIMIT = 5;
-export const FREE_VEHICLE_LIMIT = 1;
+const FREE_VEHICLE_LIMIT = 1;
 
 export const entitlementSchema = z.object({
   /** Whether the store granted access when it was last asked. False after a lapse or a refund. */

@@ -5,8 +5,8 @@ import { MAX_NAME_LENGTH, MAX_RATE_MILLS, MIN_RATE_MILLS } from "./records/profi
 /** `message` is shown to the user beside the field. */
 export type ParseResult<T> = { ok: true; value: T } | { ok: false; message: string };
 
-export const MIN_MANUAL_TENTHS = 1;
-export const MAX_MANUAL_TENTHS = 9990;
+const MIN_MANUAL_TENTHS = 1;
+const MAX_MANUAL_TENTHS = 9990;
 const MAX_PLATE_NOTE_LENGTH = 40;
 const MAX_TOLLS_CENTS = 99_999;
 
@@ -62,8 +62,12 @@ export function parseTollsCents(text: string): ParseResult<number> {
   return { ok: true, value: cents };
 }
 
+function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, " ");
+}
+
 export function parseName(text: string): ParseResult<string> {
-  const name = text.trim().replace(/\s+/g, " ");
+  const name = collapseWhitespace(text);
   if (name === "") return { ok: false, message: "Enter a name." };
   if (name.length > MAX_NAME_LENGTH) {
     return { ok: false, message: `Keep the name to ${MAX_NAME_LENGTH} characters.` };
@@ -73,7 +77,7 @@ export function parseName(text: string): ParseResult<string> {
 
 /** An empty field is no note. */
 export function parsePlateNote(text: string): ParseResult<string> {
-  const plateNote = text.trim().replace(/\s+/g, " ");
+  const plateNote = collapseWhitespace(text);
   if (plateNote.length > MAX_PLATE_NOTE_LENGTH) {
     return { ok: false, message: `Keep the plate note to ${MAX_PLATE_NOTE_LENGTH} characters.` };
   }

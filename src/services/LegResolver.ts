@@ -13,7 +13,7 @@ import type { Adapters } from "../platform/adapters";
 import type { ApiClient, ApiResult } from "./api/ApiClient";
 import type { Ledger } from "./ledger/Ledger";
 
-export interface LegResolverState {
+interface LegResolverState {
   isOnline: boolean;
   /** Pending legs whose attempt failed. They wait for the next foreground, reconnection or retry. */
   deferredLegIds: ReadonlySet<string>;

@@ -6,8 +6,8 @@ import type { Collections } from "../domain/records/version";
 import type { KeyValueStorage } from "../platform/keyValueStorage";
 import {
   findDocument,
+  findMonthOfKey,
   LEDGER_KEY_PREFIX,
-  MONTH_KEY_PREFIX,
   readDocument,
   removeKey,
   writeDocument,
@@ -135,9 +135,7 @@ export class LedgerRepository {
   /** The months that have a document, oldest first. */
   async listMonths(): Promise<MonthKey[]> {
     const keys = await this.listDocumentKeys();
-    return keys
-      .filter((key) => key.startsWith(MONTH_KEY_PREFIX))
-      .map((key) => key.slice(MONTH_KEY_PREFIX.length));
+    return keys.flatMap((key) => findMonthOfKey(key) ?? []);
   }
 
   private async readUncached<T extends Collections>(

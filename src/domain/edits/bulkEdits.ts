@@ -7,8 +7,8 @@ import { getRate } from "../rates";
 import type { PlaceRecord } from "../records/profile";
 import { isCommuteEndpoint } from "./commuting";
 import type { MonthEdit } from "./context";
+import { getDetailsOfStop } from "./legDetails";
 import { createDayRecord } from "./stopEdits";
-import { getDetailsOfStop } from "./tolls";
 
 /** Gives each day that passes `includesDay` the rate that the current setting has for its date. */
 export function createRateEdit(includesDay: (day: Day) => boolean = () => true): MonthEdit {

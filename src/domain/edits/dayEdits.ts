@@ -7,9 +7,9 @@ import type { MonthChanges, Stop } from "../records/month";
 import { getArrivalAtMinute } from "./arrival";
 import { isCommuteEndpoint } from "./commuting";
 import { previewChanges, type EditContext } from "./context";
+import { getDetailsOfStop } from "./legDetails";
 import { createRouteRecord } from "./legEdits";
 import { createDayRecord } from "./stopEdits";
-import { getDetailsOfStop } from "./tolls";
 
 /** When a day moves, two stops at one location this close in time are the same visit. */
 const SAME_VISIT_MS = 30 * MINUTE_MS;
@@ -55,17 +55,17 @@ function matchAdjacentStops(pairs: StopPair[], existingStops: Stop[]): void {
   const chain = [...existingStops, ...newPairs.map((pair) => pair.target)].sort(compareStops);
   for (const pair of newPairs) {
     const index = chain.indexOf(pair.target);
-    const twin = [chain[index - 1], chain[index + 1]].find(
+    const duplicate = [chain[index - 1], chain[index + 1]].find(
       (stop) =>
         stop &&
         existingStops.includes(stop) &&
         getLocationKey(stop) === getLocationKey(pair.target),
     );
-    if (twin) Object.assign(pair, { target: twin, isExisting: true });
+    if (duplicate) Object.assign(pair, { target: duplicate, isExisting: true });
   }
 }
 
-/** Keeps the source's order: a new stop goes between the existing stops that stand for its neighbours. */
+/** Keeps the source's order: a new stop goes between the existing stops that stand for its neighbors. */
 function fitBetweenExistingStops(pairs: StopPair[]): void {
   pairs.forEach((pair, index) => {
     if (pair.isExisting) return;

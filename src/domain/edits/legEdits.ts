@@ -7,12 +7,12 @@ import { convertMetersToTenths } from "../money";
 import { deriveId, deriveRouteId } from "../records/ids";
 import type { LegRoute, MonthChanges, Tag } from "../records/month";
 import type { Fields } from "../records/version";
-import { getDetailsOfStop } from "./tolls";
+import { getDetailsOfStop } from "./legDetails";
 
-export const MAX_FAILURE_COUNT = 3;
+const MAX_FAILURE_COUNT = 3;
 
 /** A route without the stops that it joins. */
-export type RouteValue = Pick<
+type RouteValue = Pick<
   LegRoute,
   | "status"
   | "failureCount"

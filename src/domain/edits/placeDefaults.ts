@@ -2,7 +2,7 @@ import type { Month } from "../day";
 import { isAtPlace, type StopLocation } from "../location";
 import type { Profile } from "../profile";
 import type { MonthChanges } from "../records/month";
-import { getDetailsOfStop } from "./tolls";
+import { getDetailsOfStop } from "./legDetails";
 
 function getDefaultsAt(location: StopLocation | undefined, { places }: Profile) {
   const place = location && places.find((candidate) => isAtPlace(location, candidate));

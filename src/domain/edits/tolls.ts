@@ -1,14 +1,7 @@
 import type { Month } from "../day";
 import type { Leg } from "../leg";
-import type { LegDetails, MonthChanges } from "../records/month";
-import type { Fields } from "../records/version";
-
-export function getDetailsOfStop(month: Month, stopId: string): Fields<LegDetails> {
-  const details = month.records.legDetails.find(({ id }) => id === stopId);
-  return (
-    details ?? { id: stopId, tag: "business", taggedFromStopId: null, note: "", tollsCents: 0 }
-  );
-}
+import type { MonthChanges } from "../records/month";
+import { getDetailsOfStop } from "./legDetails";
 
 /** Parking and tolls that move from the leg arriving at one stop to the leg arriving at another. */
 export interface TollsTransfer {

@@ -7,7 +7,7 @@ export const MAX_NOTE_LENGTH = 120;
 export const tagSchema = z.enum(["business", "personal"]);
 export type Tag = z.infer<typeof tagSchema>;
 
-export const rateSourceSchema = z.enum(["irs", "estimate", "custom"]);
+const rateSourceSchema = z.enum(["irs", "estimate", "custom"]);
 export type RateSource = z.infer<typeof rateSourceSchema>;
 
 /** The rate of one date and vehicle. The day itself exists while it has stops. */

@@ -19,7 +19,7 @@ export type Collections = Record<string, VersionedRecord[]>;
 /** The records that an edit creates or replaces. */
 export type Changes<T extends Collections> = { [Name in keyof T]?: Fields<T[Name][number]>[] };
 
-export interface WriteStamp {
+interface WriteStamp {
   timestamp: number;
   deviceId: string;
   revision: number;
