@@ -58,6 +58,11 @@ module.exports = {
     },
     iosProject,
     {
+      ...iosProject,
+      displayName: "benchmark",
+      testMatch: ["<rootDir>/scripts/benchmark/*.test.tsx"],
+    },
+    {
       ...nodeProject,
       displayName: "server",
       testMatch: ["<rootDir>/server/**/*.test.ts"],
