@@ -1,5 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-
 import type { Adapters } from "../../src/platform/adapters";
 import { iosAppLifecycle } from "../../src/platform/ios/iosAppLifecycle";
 import { iosClipboard } from "../../src/platform/ios/iosClipboard";
@@ -10,6 +8,7 @@ import { queryOptions } from "../launchOptions";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserFiles } from "./browserFiles";
 import { browserPrinter } from "./browserPrinter";
+import { browserStorage } from "./browserStorage";
 import { BrowserWebView } from "./BrowserWebView";
 
 /** The adapters that replace fakes in the browser preview. Some iOS adapters run there unchanged. */
@@ -21,6 +20,6 @@ export const browserAdapters = {
   files: browserFiles,
   mapTiles: assetMapTiles,
   printer: browserPrinter,
-  storage: AsyncStorage,
+  storage: browserStorage,
   WebView: BrowserWebView,
 } satisfies Partial<Adapters>;

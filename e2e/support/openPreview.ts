@@ -10,9 +10,12 @@ export const PHONES = {
   430: { height: 932, insets: { top: 59, bottom: 34 } },
 };
 export type PhoneWidth = keyof typeof PHONES;
+export type Theme = "light" | "dark";
 
 const DEFAULT_TIME = "2026-12-15T16:30:00-06:00";
 const ACTION_TIMEOUT_MS = 15_000;
+/** Includes writing the scenario, which is about 25 MB for `ten-years`. */
+const LAUNCH_TIMEOUT_MS = 90_000;
 
 export interface PreviewOptions {
   scenario?: ScenarioName;
@@ -21,13 +24,15 @@ export interface PreviewOptions {
   /** The ISO time at which the app's clock stands still. */
   now?: string;
   width?: PhoneWidth;
-  theme?: "light" | "dark";
+  theme?: Theme;
 }
 
 export interface Preview {
   page: Page;
   /** Console warnings, console errors and uncaught exceptions, oldest first. */
   consoleProblems: string[];
+  /** Changes the screen size and the safe-area insets without a reload. */
+  setPhoneWidth(width: PhoneWidth): Promise<void>;
 }
 
 /** Opens the app at `serverUrl` in a new phone-sized browser context, without the dev panel. */
@@ -42,9 +47,7 @@ export async function openPreview(
     theme = "light",
   }: PreviewOptions = {},
 ): Promise<Preview> {
-  const { height, insets } = PHONES[width];
   const page = await browser.newPage({
-    viewport: { width, height },
     deviceScaleFactor: 2,
     colorScheme: theme,
     locale: "en-US",
@@ -62,7 +65,12 @@ export async function openPreview(
   });
 
   const session = await page.context().newCDPSession(page);
-  await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  async function setPhoneWidth(phoneWidth: PhoneWidth) {
+    const { height, insets } = PHONES[phoneWidth];
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await page.setViewportSize({ width: phoneWidth, height });
+  }
+  await setPhoneWidth(width);
   // tsx wraps named functions in this helper, including those passed to page.evaluate.
   await page.addInitScript("globalThis.__name = (target) => target");
 
@@ -72,9 +80,11 @@ export async function openPreview(
   url.searchParams.set("panel", "hidden");
   await page.goto(url.href, { timeout: BUNDLE_TIMEOUT_MS });
   await page
-    .waitForFunction("window.dev && document.getElementById('root').innerText")
+    .waitForFunction("window.dev && document.getElementById('root').innerText", null, {
+      timeout: LAUNCH_TIMEOUT_MS,
+    })
     .catch(() => {
       throw new Error(`The app did not render at ${url.href}\n${consoleProblems.join("\n")}`);
     });
-  return { page, consoleProblems };
+  return { page, consoleProblems, setPhoneWidth };
 }

@@ -1,46 +1,31 @@
 import path from "node:path";
 
-import axe from "axe-core";
 import type { Browser, Page } from "playwright-core";
 
-import { openPreview, PHONES, type PhoneWidth } from "../../e2e/support/openPreview";
+import { openPreview, PHONES, type PhoneWidth, type Theme } from "../../e2e/support/openPreview";
 import type { ScreenState } from "../../e2e/support/screenState";
+import { findAccessibilityViolations, findTruncatedFigures } from "./pageChecks";
 
-export type Theme = "light" | "dark";
+export interface CaptureOptions {
+  serverUrl: string;
+  widths: PhoneWidth[];
+  themes: Theme[];
+  /** Extends the screen to show the content that it would otherwise scroll. */
+  isFullPage: boolean;
+  outputDirectory: string;
+}
 
-export interface Variant {
+export interface Screenshot {
+  name: string;
+  file: string;
   width: PhoneWidth;
   theme: Theme;
 }
 
-export interface Screenshot extends Variant {
-  name: string;
-  file: string;
-}
-
-const SETTLE_DELAY_MS = 500;
-
-/** Rules about HTML documents, which have no counterpart in an iPhone app. */
-const DOCUMENT_RULES = [
-  "landmark-one-main",
-  "page-has-heading-one",
-  "region",
-  "scrollable-region-focusable",
-];
-
-async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  const rules = Object.fromEntries(DOCUMENT_RULES.map((id) => [id, { enabled: false }]));
-  await page.evaluate(axe.source);
-  const violations = await page.evaluate<axe.Result[]>(
-    `axe.run(${JSON.stringify({ rules, iframes: false })}).then((results) => results.violations)`,
-  );
-  return violations.flatMap(({ id, help, nodes }) =>
-    nodes.map(
-      ({ html }) =>
-        `axe ${id}: ${help}: ${html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 200)}`,
-    ),
-  );
-}
+/** Longer than a sheet's or the drawer's animation. */
+const LAYOUT_DELAY_MS = 600;
+const THEME_DELAY_MS = 200;
+const MAX_FULL_PAGE_HEIGHT = 1600;
 
 /** Draws the status bar's time and the home indicator, so that content beneath them stands out. */
 async function drawSystemBars(page: Page, width: PhoneWidth): Promise<void> {
@@ -54,27 +39,59 @@ async function drawSystemBars(page: Page, width: PhoneWidth): Promise<void> {
   });
 }
 
-/** Saves a screenshot of `state`, also if it could not be prepared, and lists what went wrong. */
+async function extendViewport(page: Page, width: PhoneWidth): Promise<void> {
+  const overflow = await page.evaluate(() =>
+    Math.max(
+      0,
+      ...[...document.querySelectorAll("div")]
+        .filter((element) => getComputedStyle(element).overflowY === "auto")
+        .map((element) => element.scrollHeight - element.clientHeight),
+    ),
+  );
+  if (overflow === 0) return;
+  const height = Math.min(PHONES[width].height + overflow, MAX_FULL_PAGE_HEIGHT);
+  await page.setViewportSize({ width, height });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+/**
+ * Loads `state` once, saves a screenshot for each width and theme, also if `prepare` failed, and
+ * lists the problems. axe-core runs in each theme at the first width.
+ */
 export async function captureState(
   browser: Browser,
-  serverUrl: string,
   state: ScreenState,
-  variant: Variant,
-  outputDirectory: string,
-): Promise<{ screenshot: Screenshot; problems: string[] }> {
-  const { page, consoleProblems } = await openPreview(browser, serverUrl, { ...state, ...variant });
+  { serverUrl, widths, themes, isFullPage, outputDirectory }: CaptureOptions,
+): Promise<{ screenshots: Screenshot[]; problems: string[] }> {
+  const { page, consoleProblems, setPhoneWidth } = await openPreview(browser, serverUrl, {
+    ...state,
+    width: widths[0],
+    theme: themes[0],
+  });
   try {
+    const screenshots: Screenshot[] = [];
     const problems: string[] = [];
     await state.prepare?.(page).catch((error: Error) => problems.push(`prepare: ${error.message}`));
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    problems.push(...(await findAccessibilityViolations(page)));
 
-    const file = path.join(outputDirectory, `${state.name}.${variant.width}.${variant.theme}.png`);
-    await drawSystemBars(page, variant.width);
-    await page.screenshot({ path: file, animations: "disabled" });
+    for (const width of widths) {
+      await setPhoneWidth(width);
+      await drawSystemBars(page, width);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      if (isFullPage) await extendViewport(page, width);
+      problems.push(...(await findTruncatedFigures(page)));
+
+      for (const theme of themes) {
+        await page.emulateMedia({ colorScheme: theme });
+        await page.waitForTimeout(THEME_DELAY_MS);
+        if (width === widths[0]) problems.push(...(await findAccessibilityViolations(page)));
+        const file = path.join(outputDirectory, `${state.name}.${width}.${theme}.png`);
+        await page.screenshot({ path: file, animations: "disabled" });
+        screenshots.push({ name: state.name, file, width, theme });
+      }
+    }
 
     problems.push(...consoleProblems.map((text) => `console: ${text.slice(0, 400)}`));
-    return { screenshot: { name: state.name, file, ...variant }, problems };
+    return { screenshots, problems };
   } finally {
     await page.close();
   }

@@ -1,4 +1,5 @@
 import { mkdirSync, readdirSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
@@ -10,33 +11,37 @@ import type { ScreenState } from "../../e2e/support/screenState";
 import { startPreviewServer } from "../../e2e/support/startPreviewServer";
 import { REPOSITORY_ROOT } from "../expoCli";
 import { runMain } from "../runMain";
-import { captureState, type Screenshot, type Variant } from "./captureState";
+import { captureState, type CaptureOptions, type Screenshot } from "./captureState";
 import { writeContactSheets } from "./writeContactSheets";
 
 const STATES_DIRECTORY = path.join(REPOSITORY_ROOT, "e2e/screenshots");
 
-const variantOptionsSchema = z.object({
-  width: z.array(z.literal([320, 390, 430])),
-  theme: z.array(z.enum(["light", "dark"])),
+const optionsSchema = z.object({
+  widths: z.array(z.literal([320, 390, 430])),
+  themes: z.array(z.enum(["light", "dark"])),
+  concurrency: z.int().positive(),
 });
 
 function parseOptions() {
   const { values } = parseArgs({
     options: {
       name: { type: "string", default: "" },
-      width: { type: "string", default: "320,390,430" },
+      width: { type: "string", default: "320,430" },
       theme: { type: "string", default: "light,dark" },
+      "full-page": { type: "boolean", default: false },
+      concurrency: { type: "string", default: String(availableParallelism()) },
       url: { type: "string" },
       "output-directory": { type: "string", default: "output/screenshots" },
     },
   });
-  const { width: widths, theme: themes } = variantOptionsSchema.parse({
-    width: values.width.split(",").map(Number),
-    theme: values.theme.split(","),
-  });
   return {
+    ...optionsSchema.parse({
+      widths: values.width.split(",").map(Number),
+      themes: values.theme.split(","),
+      concurrency: Number(values.concurrency),
+    }),
     namePattern: new RegExp(values.name),
-    variants: widths.flatMap((width) => themes.map((theme) => ({ width, theme }))),
+    isFullPage: values["full-page"],
     serverUrl: values.url,
     outputDirectory: path.resolve(values["output-directory"]),
   };
@@ -55,46 +60,49 @@ async function loadStates(namePattern: RegExp): Promise<ScreenState[]> {
 
 async function captureStates(
   browser: Browser,
-  serverUrl: string,
   states: ScreenState[],
-  variants: Variant[],
-  outputDirectory: string,
+  options: CaptureOptions,
+  concurrency: number,
 ): Promise<void> {
-  const screenshots: Screenshot[] = [];
+  const screenshotsByState = new Map<ScreenState, Screenshot[]>();
   const reportedProblems = new Set<string>();
-  for (const variant of variants) {
-    for (const state of states) {
-      const { screenshot, problems } = await captureState(
-        browser,
-        serverUrl,
-        state,
-        variant,
-        outputDirectory,
-      );
-      screenshots.push(screenshot);
-      console.log(path.basename(screenshot.file));
+  const queue = states.values();
+
+  async function captureQueuedStates() {
+    for (const state of queue) {
+      const { screenshots, problems } = await captureState(browser, state, options);
+      screenshotsByState.set(state, screenshots);
+      console.log(state.name);
       for (const problem of problems) {
         if (!reportedProblems.has(problem)) console.log(`  ${problem}`);
         reportedProblems.add(problem);
       }
     }
   }
-  const sheetFiles = await writeContactSheets(browser, screenshots, outputDirectory);
-  console.log(`Contact sheets:\n${sheetFiles.join("\n")}`);
+  await Promise.all(Array.from({ length: concurrency }, captureQueuedStates));
+
+  const screenshots = states.flatMap((state) => screenshotsByState.get(state) ?? []);
+  await writeContactSheets(browser, screenshots, options.outputDirectory);
+  console.log(
+    `Wrote ${screenshots.length} images of ${states.length} states to ${options.outputDirectory}`,
+  );
   if (reportedProblems.size > 0) throw new Error(`Distinct problems: ${reportedProblems.size}`);
 }
 
 runMain(async () => {
-  const { namePattern, variants, serverUrl, outputDirectory } = parseOptions();
+  const { namePattern, serverUrl, concurrency, ...options } = parseOptions();
   const states = await loadStates(namePattern);
-  mkdirSync(outputDirectory, { recursive: true });
+  mkdirSync(options.outputDirectory, { recursive: true });
 
   const server = serverUrl ? { url: serverUrl, stop: null } : await startPreviewServer();
   try {
     const browser = await launchBrowser();
-    await captureStates(browser, server.url, states, variants, outputDirectory).finally(() =>
-      browser.close(),
-    );
+    await captureStates(
+      browser,
+      states,
+      { ...options, serverUrl: server.url },
+      concurrency,
+    ).finally(() => browser.close());
   } finally {
     await server.stop?.();
   }
