@@ -55,14 +55,13 @@ export function createReportSender(config: Config): ReportSender | null {
   async function deliverMail(recipients: string[], message: ReturnType<typeof composeMessage>) {
     await quota.consume(recipients);
     const to = recipients.map((address) => ({ name: "", address }));
-    const { accepted, rejectedErrors = [] } = await transport
+    const { accepted, rejected } = await transport
       .sendMail({ ...message, from: config.MAIL_FROM, to })
       .catch(async (error: SmtpError) => {
         await quota.refund(recipients);
         throw convertSmtpError(error);
       });
-    if (rejectedErrors.length > 0)
-      throw createPartialDeliveryError(rejectedErrors, accepted.length);
+    if (rejected.length > 0) throw createPartialDeliveryError(rejected.length, accepted.length);
   }
 
   return {
@@ -116,10 +115,8 @@ function convertSmtpError(cause: SmtpError): ApiError {
     : new ApiError(422, "mail_rejected", "The mail relay refused the message");
 }
 
-/** A 202 would hide that someone did not get the report. */
-function createPartialDeliveryError(errors: SmtpError[], acceptedCount: number): ApiError {
-  const temporaryError = errors.find((error) => !isPermanentRejection(error));
-  if (temporaryError) return convertSmtpError(temporaryError);
-  const message = `recipients: the mail relay refused ${errors.length} and accepted ${acceptedCount}`;
+/** A 202 would hide the refusal, and a 503 would make the phone mail the accepted recipients again. */
+function createPartialDeliveryError(rejectedCount: number, acceptedCount: number): ApiError {
+  const message = `recipients: the mail relay refused ${rejectedCount} and accepted ${acceptedCount}`;
   return new ApiError(422, "recipient_rejected", message);
 }
