@@ -57,6 +57,11 @@ test("labels the latest rate as an estimate after the last confirmed year", () =
   expect(content.rateRows[0][0]).toContain("(estimate)");
 });
 
+test("warns about an estimate that the IRS table has since replaced", () => {
+  const { warnings } = createContent([{ date: "2026-01-05", rate: "0.70", deduction: "7.00" }, {}]);
+  expect(warnings.map(({ title }) => title)).toEqual(["The rate of 1 leg isn’t the IRS rate"]);
+});
+
 test("breaks a report of more than 31 days down by month", () => {
   const rows = ["07", "08"].flatMap((month) =>
     Array.from({ length: 20 }, (_, index) => ({ date: `2026-${month}-${10 + index}` })),

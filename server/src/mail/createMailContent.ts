@@ -45,7 +45,7 @@ export function createMailContent(summary: ReportSummary): MailContent {
     businessMiles: formatMiles(summary.businessTenths),
     personalMiles: formatMiles(summary.personalTenths),
     scopeNote: "Mileage only. Parking and tolls are not included.",
-    warnings: createWarnings(summary.unresolvedLegCount, hasEstimate),
+    warnings: createWarnings(summary, hasEstimate),
     rateRows: createRateRows(summary),
     breakdownHeader: [breakdownTitle, "Business", "Personal", "Deduction"],
     breakdownRows: summary.breakdown.map((totals) => [
@@ -65,7 +65,10 @@ export function createMailContent(summary: ReportSummary): MailContent {
   };
 }
 
-function createWarnings(unresolvedLegCount: number, hasEstimate: boolean): MailContent["warnings"] {
+function createWarnings(
+  { unresolvedLegCount, otherRateLegCount }: ReportSummary,
+  hasEstimate: boolean,
+): MailContent["warnings"] {
   const warnings = [];
   if (unresolvedLegCount > 0) {
     const verb = unresolvedLegCount === 1 ? "has" : "have";
@@ -78,6 +81,12 @@ function createWarnings(unresolvedLegCount: number, hasEstimate: boolean): MailC
     warnings.push({
       title: "The rate is an estimate",
       detail: "The IRS rate for these dates isn’t confirmed yet, so the latest known one is used.",
+    });
+  }
+  if (otherRateLegCount > 0) {
+    warnings.push({
+      title: `The rate of ${formatLegCount(otherRateLegCount)} isn’t the IRS rate`,
+      detail: "It’s the driver’s own rate, or an estimate from before the IRS set one.",
     });
   }
   return warnings;

@@ -27,6 +27,8 @@ export interface ReportSummary extends Totals {
   endDate: string;
   legCount: number;
   unresolvedLegCount: number;
+  /** Business legs whose rate is not the IRS table's: a custom one, or an outdated estimate. */
+  otherRateLegCount: number;
   rateLines: RateLine[];
   /** `deductionCents` minus the amounts of `rateLines`: the app rounds once per day. */
   roundingCents: number;
@@ -40,8 +42,9 @@ type RowGroup = [ReportRow, ...ReportRow[]];
 export function summarizeReport({ startDate, endDate, rows: unsortedRows }: Report): ReportSummary {
   const rows = unsortedRows.toSorted((first, second) => first.date.localeCompare(second.date));
   const totals = calculateTotals(rows);
+  const businessRows = rows.filter((row) => getBusinessTenths(row) > 0);
   const rateLines = groupRows(
-    rows.filter((row) => getBusinessTenths(row) > 0),
+    businessRows,
     (row) => `${row.rateMills} ${isEstimatedRate(row)}`,
   ).map(createRateLine);
   const breakdownUnit = selectBreakdownUnit(rows);
@@ -52,6 +55,7 @@ export function summarizeReport({ startDate, endDate, rows: unsortedRows }: Repo
     ...totals,
     legCount: rows.length,
     unresolvedLegCount: rows.filter((row) => row.distanceTenths === null).length,
+    otherRateLegCount: businessRows.filter(differsFromIrsRate).length,
     rateLines,
     roundingCents: totals.deductionCents - sumValues(rateLines.map((line) => line.amountCents)),
     breakdownUnit,
@@ -82,6 +86,11 @@ function createRateLine(rows: RowGroup): RateLine {
 function isEstimatedRate({ date, rateMills }: ReportRow): boolean {
   const { confirmedThroughYear, rates } = IRS_RATE_TABLE;
   return Number(date.slice(0, 4)) > confirmedThroughYear && rateMills === rates.at(-1)?.rateMills;
+}
+
+function differsFromIrsRate(row: ReportRow): boolean {
+  const irsRate = IRS_RATE_TABLE.rates.findLast(({ effectiveDate }) => effectiveDate <= row.date);
+  return row.rateMills !== irsRate?.rateMills;
 }
 
 function selectBreakdownUnit(rows: ReportRow[]): BreakdownUnit {
