@@ -134,6 +134,16 @@ describe("restoring on a new phone", () => {
     expect(await device.services.sync.ensureCompleteLog()).toBe(false);
   });
 
+  test("reports an incomplete log when another sync starts right after the failed one", async () => {
+    const { fakes, services } = await interruptRestore();
+    fakes.sync.afterRequest = () => {
+      fakes.sync.afterRequest = () => {};
+      void services.sync.synchronize();
+    };
+
+    expect(await services.sync.ensureCompleteLog()).toBe(false);
+  });
+
   test("resumes after a relaunch from the last stored page", async () => {
     const device = await (await interruptRestore()).launch();
     const requestNames = [];

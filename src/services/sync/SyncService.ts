@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
+import { isAnswerable } from "../../domain/edits/logMergeEdits";
 import type { Adapters } from "../../platform/adapters";
 import { SyncError } from "../../platform/sync";
 import { INITIAL_SYNC_STATE, StoredSyncState, type SyncState } from "../../storage/StoredSyncState";
@@ -87,13 +88,21 @@ export class SyncService {
     return this.queuedRun;
   }
 
-  /** Syncs, and resolves to false while a download or a restore has left only part of the log here. */
+  /**
+   * Syncs, and resolves to false while a download or a restore has left only part of the log here,
+   * or while two merged logs may hold the same drive under two vehicles.
+   */
   async ensureCompleteLog(): Promise<boolean> {
     await this.synchronize();
     const { state, status } = this.store.getState();
-    const isDownloadInterrupted =
-      status.phase === "failed" && state.link?.isDownloadComplete === false;
-    return !isDownloadInterrupted && !state.isRestoringBackup;
+    const canResume = status.phase !== "signedOut" && status.phase !== "awaitingAnswer";
+    const isDownloadUnfinished = canResume && state.link?.isDownloadComplete === false;
+    const { vehicles } = this.ledger.store.getState().profile.records;
+    return (
+      !isDownloadUnfinished &&
+      !state.isRestoringBackup &&
+      !isAnswerable(state.vehicleQuestion, vehicles)
+    );
   }
 
   /** Restores, uploads or erases, whichever `question` proposes. If that fails, it is asked again. */

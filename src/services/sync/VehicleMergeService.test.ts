@@ -37,6 +37,15 @@ test("asks about the vehicles before uploading anything, also after a relaunch",
   expect(replacement.fakes.sync.savedKeys).toEqual([]);
 });
 
+test("holds reports back until the question is answered", async () => {
+  const { replacement } = await createReplacementPhone();
+  expect(await replacement.services.sync.ensureCompleteLog()).toBe(false);
+
+  await answerQuestion(replacement, true);
+
+  expect(await replacement.services.sync.ensureCompleteLog()).toBe(true);
+});
+
 test("leaves one vehicle with both logs' miles when they are the same", async () => {
   const { previous, replacement } = await createReplacementPhone();
 
