@@ -20,8 +20,10 @@ export class EraseService {
   /** Resolves when the device is empty. iCloud is erased by the next sync, before anything else. */
   async deleteAllData(scope: EraseScope = "everywhere"): Promise<void> {
     const { deviceServices, files, ledger, sync } = this.dependencies;
-    // Exported files go first: after the ledger, no screen is left from which to try again.
+    // The ledger goes last. After it no screen is left from which to try again, and a report that
+    // was still queued would be mailed empty.
     await files.deleteExportedFiles();
+    await Promise.all(deviceServices.map((service) => service.clearDeviceState()));
     await ledger.runExclusive(async () => {
       try {
         await this.resetSyncState(scope);
@@ -31,7 +33,6 @@ export class EraseService {
       }
     });
     void sync.synchronize();
-    await Promise.all(deviceServices.map((service) => service.clearDeviceState()));
   }
 
   /** Stored before the ledger is erased, so that no crash lets iCloud's copy return. */

@@ -1,12 +1,14 @@
 import { z } from "zod";
 
-import { HOUR_MS } from "../dates";
+import { HOUR_MS, shiftDate, type IsoDate } from "../dates";
 import type { Period } from "../periods";
 import type { LastSend } from "./sendTimes";
 
 /** The id of the schedule's report. The outbox holds at most one, which grows to cover missed periods. */
 export const SCHEDULED_REPORT_ID = "scheduled";
 export const OVERDUE_INTERVAL_MS = 24 * HOUR_MS;
+/** How long after its end a sent period is checked for edits: past the next year's filing date. */
+const SENT_REPORT_RETENTION_DAYS = 480;
 
 const periodSchema = z.object({ startDate: z.iso.date(), endDate: z.iso.date() });
 
@@ -34,11 +36,14 @@ const outboxReportSchema = z.object({
 });
 export type OutboxReport = z.infer<typeof outboxReportSchema>;
 
+const sentReportSchema = z.object({ period: periodSchema, csvHash: z.string() });
+type SentReport = z.infer<typeof sentReportSchema>;
+
 /** The delivery state that stays on the device. It holds no CSV: each attempt builds a current one. */
 export const deliveryStateSchema = z.object({
   outbox: z.array(outboxReportSchema),
   /** The schedule's recent mails, for detecting an edit to a period that was sent. */
-  sentReports: z.array(z.object({ period: periodSchema, csvHash: z.string() })),
+  sentReports: z.array(sentReportSchema),
   /** Stored with the outbox, then copied to the ledger, from where it syncs. */
   lastSend: z.object({ lastSentPeriodEnd: z.iso.date(), lastSentAt: z.number() }).nullable(),
   /** The recipients of the last "Email now". */
@@ -71,11 +76,24 @@ export function mergePeriods(first: Period, second: Period): Period {
   };
 }
 
-export function containsPeriod(outer: Period, inner: Period): boolean {
+function containsPeriod(outer: Period, inner: Period): boolean {
   return outer.startDate <= inner.startDate && outer.endDate >= inner.endDate;
 }
 
-export function isPeriodSent(period: Period, lastSend: LastSend | null): boolean {
+/** Drops the reports that `report` supersedes, and those past their retention. */
+export function addSentReport(
+  sentReports: SentReport[],
+  report: SentReport,
+  today: IsoDate,
+): SentReport[] {
+  const oldestRetainedDate = shiftDate(today, -SENT_REPORT_RETENTION_DAYS);
+  const retainedReports = sentReports.filter(
+    ({ period }) => period.endDate >= oldestRetainedDate && !containsPeriod(report.period, period),
+  );
+  return [...retainedReports, report];
+}
+
+function isPeriodSent(period: Period, lastSend: LastSend | null): boolean {
   return lastSend !== null && period.endDate <= lastSend.lastSentPeriodEnd;
 }
 

@@ -99,3 +99,28 @@ export function getNextSend(
   }
   return { period, sendAt: getSendTime(schedule, period, timeZone) };
 }
+
+/** The record after `period` was sent. It also passes the periods that the schedule skips. */
+export function advanceLastSend(
+  schedule: ScheduleTiming,
+  lastSend: LastSend | null,
+  period: Period,
+  timestamp: number,
+  timeZone: TimeZone,
+): LastSend {
+  const previousEndDate = shiftDate(getFirstUnsentDate(schedule, lastSend, timeZone), -1);
+  return {
+    lastSentPeriodEnd: previousEndDate > period.endDate ? previousEndDate : period.endDate,
+    lastSentAt: timestamp,
+  };
+}
+
+/** Returns `first` when the two are equal. */
+export function selectLaterSend(first: LastSend | null, second: LastSend | null): LastSend | null {
+  if (first === null || second === null) return first ?? second;
+  const isSecondLater =
+    first.lastSentPeriodEnd === second.lastSentPeriodEnd
+      ? second.lastSentAt > first.lastSentAt
+      : second.lastSentPeriodEnd > first.lastSentPeriodEnd;
+  return isSecondLater ? second : first;
+}

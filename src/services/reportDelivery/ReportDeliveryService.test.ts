@@ -1,4 +1,13 @@
-import { CAR_ID, createSamplePlace, VAN_ID } from "../../../dev/scenarios/sampleProfile";
+import { CAR_ID, VAN_ID } from "../../../dev/scenarios/sampleProfile";
+import {
+  addStops,
+  createDueDevice,
+  createScheduledDevice,
+  getErrors,
+  getSentPeriod,
+  getSubjects,
+  relaunch,
+} from "../../../dev/testing/createScheduledDevice";
 import { createTestServices } from "../../../dev/testing/createTestServices";
 import { prepareLaunch } from "../../../dev/testing/prepareLaunch";
 import {
@@ -6,53 +15,10 @@ import {
   FIRST_SUBJECT,
   WEEKLY_SCHEDULE,
 } from "../../../dev/testing/reportSchedule";
-import { createLocationFromPlace } from "../../domain/location";
-import { getMonthDocument } from "../../storage/documents";
+import { SimulatedDevice } from "../../../dev/testing/SimulatedDevice";
 
 const FIRST_PERIOD = { startDate: "2026-12-13", endDate: "2026-12-19" };
 const REQUEST = { period: FIRST_PERIOD, vehicleId: null, recipients: ["sam@example.com"] };
-const DAY_MINUTES = 24 * 60;
-
-async function addStops({ stops, legResolver }, vehicleId, landmarkIds, date = "2026-12-15") {
-  for (const landmarkId of landmarkIds) {
-    await stops.add({
-      date,
-      vehicleId,
-      location: createLocationFromPlace(createSamplePlace(landmarkId)),
-    });
-  }
-  await legResolver.resolvePendingLegs();
-}
-
-/** A subscriber with one leg on 2026-12-15 and a weekly schedule that is not due yet. */
-async function createScheduledDevice() {
-  const device = await createTestServices({ scenario: "empty-subscriber" });
-  await addStops(device.services, CAR_ID, ["office", "bank"]);
-  await device.services.reportDelivery.saveSchedule(WEEKLY_SCHEDULE);
-  await device.services.reportDelivery.sendDueReports();
-  return { ...device, delivery: device.services.reportDelivery };
-}
-
-async function createDueDevice() {
-  const device = await createScheduledDevice();
-  device.fakes.clock.setTime(FIRST_SEND_TIME);
-  return device;
-}
-
-async function relaunch(fakes) {
-  const { services } = await createTestServices({ fakes });
-  await services.reportDelivery.sendDueReports();
-  return services;
-}
-
-const getSubjects = (api) => api.sentMails.map((mail) => mail.subject);
-const getErrors = (delivery) =>
-  delivery.outbox.store.getState().outbox.map((report) => report.lastError);
-const getSentPeriod = (services) => services.ledger.store.getState().profile.sentPeriod;
-
-function throwStorageError() {
-  throw new Error("storage is unavailable");
-}
 
 describe("a scheduled report", () => {
   test("is not sent before its send time", async () => {
@@ -156,6 +122,47 @@ describe("a scheduled report", () => {
     expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
   });
 
+  test("resumes in the background after a renewal made outside the app", async () => {
+    const { api, fakes } = await createDueDevice();
+    fakes.billing.state = "lapsed";
+    await fakes.backgroundTask.run();
+
+    fakes.billing.state = "subscriber";
+    await fakes.backgroundTask.run();
+
+    expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
+  });
+
+  test("is not repeated by a second device after the background task sent it", async () => {
+    const { api, fakes, services, stopServices } = await createDueDevice();
+    stopServices();
+    fakes.sync.signIn();
+    await services.sync.synchronize();
+    const second = await (
+      await new SimulatedDevice("second", fakes.sync.cloud).launch()
+    ).approveQuestion();
+    second.fakes.clock.setTime(FIRST_SEND_TIME);
+
+    await fakes.backgroundTask.run();
+    await second.services.reportDelivery.sendDueReports();
+
+    expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
+    expect(getErrors(second.services.reportDelivery)).toEqual([]);
+  });
+
+  test("skips the periods that passed while it was off, also after a resend", async () => {
+    const { api, delivery, fakes } = await createDueDevice();
+    await fakes.backgroundTask.run();
+    await delivery.saveSchedule({ ...WEEKLY_SCHEDULE, enabled: false });
+    fakes.clock.setTime("2027-02-02T09:00:00-06:00");
+    await delivery.saveSchedule(WEEKLY_SCHEDULE);
+
+    await delivery.sendScheduledReport(FIRST_PERIOD);
+    await delivery.sendDueReports();
+
+    expect(getSubjects(api)).toEqual([FIRST_SUBJECT, FIRST_SUBJECT]);
+  });
+
   test("disables the background task and its notification when turned off", async () => {
     const { delivery, fakes } = await createScheduledDevice();
 
@@ -163,130 +170,6 @@ describe("a scheduled report", () => {
     await delivery.sendDueReports();
 
     expect([fakes.backgroundTask.isEnabled, fakes.notifications.requests.size]).toEqual([false, 0]);
-  });
-});
-
-describe("a failed attempt", () => {
-  test.each([503, 429, "disconnect"])("is retried at the next launch after %s", async (failure) => {
-    const { api, delivery, fakes } = await createDueDevice();
-    api.setFailure("/reports/send", failure);
-    await fakes.backgroundTask.run();
-    expect(getErrors(delivery)).toEqual(["unavailable"]);
-
-    api.setFailure("/reports/send", null);
-    await relaunch(fakes);
-
-    expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
-  });
-
-  test("is not repeated after a 4xx", async () => {
-    const { api, fakes } = await createDueDevice();
-    api.setFailure("/reports/send", 413);
-    await fakes.backgroundTask.run();
-
-    const { reportDelivery } = await relaunch(fakes);
-
-    expect(getErrors(reportDelivery)).toEqual(["tooLarge"]);
-    expect(api.getRequestBodies("/reports/send")).toHaveLength(1);
-  });
-
-  test("is repeated after a 4xx once the recipients change", async () => {
-    const { api, delivery, fakes } = await createDueDevice();
-    api.setFailure("/reports/send", 422);
-    await fakes.backgroundTask.run();
-    api.setFailure("/reports/send", null);
-
-    await delivery.saveSchedule({ ...WEEKLY_SCHEDULE, recipients: ["sam@example.com"] });
-    await delivery.sendDueReports();
-
-    expect(api.sentMails).toMatchObject([
-      { recipients: ["sam@example.com"], subject: FIRST_SUBJECT },
-    ]);
-  });
-});
-
-describe("the overdue notification", () => {
-  test("appears after 24 hours in the queue without the app running", async () => {
-    const { api, fakes } = await createDueDevice();
-    fakes.clock.advanceMinutes(180);
-    api.setFailure("/reports/send", 503);
-    await fakes.backgroundTask.run();
-
-    fakes.clock.advanceMinutes(DAY_MINUTES - 1);
-    expect(fakes.notifications.getDelivered()).toEqual([]);
-    fakes.clock.advanceMinutes(1);
-    expect(fakes.notifications.getDelivered()).toMatchObject([{ data: { type: "overdueReport" } }]);
-  });
-
-  test("appears when the app never ran at the send time", async () => {
-    const { fakes } = await createDueDevice();
-
-    fakes.clock.advanceMinutes(DAY_MINUTES);
-
-    expect(fakes.notifications.getDelivered()).toHaveLength(1);
-  });
-
-  test("is cancelled by a successful retry", async () => {
-    const { api, fakes } = await createDueDevice();
-    api.setFailure("/reports/send", 503);
-    await fakes.backgroundTask.run();
-    api.setFailure("/reports/send", null);
-    await fakes.backgroundTask.run();
-
-    fakes.clock.advanceMinutes(2 * DAY_MINUTES);
-
-    expect(fakes.notifications.getDelivered()).toEqual([]);
-  });
-});
-
-describe("unusable storage", () => {
-  const DECEMBER_KEY = getMonthDocument("2026-12").key;
-
-  test("delays the report while nothing can be read, as on a locked phone", async () => {
-    const { api, fakes, stopServices } = await createDueDevice();
-    stopServices();
-    await prepareLaunch({ fakes });
-    fakes.storage.beforeRead = throwStorageError;
-    await fakes.backgroundTask.run();
-    expect([api.sentMails, fakes.backgroundTask.isEnabled]).toEqual([[], true]);
-
-    fakes.storage.beforeRead = () => {};
-    await fakes.backgroundTask.run();
-
-    expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
-  });
-
-  test("queues a report whose month is unreadable, without sending it or marking it sent", async () => {
-    const { api, fakes } = await createDueDevice();
-    fakes.storage.beforeRead = (key) => key === DECEMBER_KEY && throwStorageError();
-
-    const services = await relaunch(fakes);
-
-    expect(getErrors(services.reportDelivery)).toEqual(["unreadableLog"]);
-    expect([api.sentMails, getSentPeriod(services)]).toEqual([[], null]);
-  });
-
-  test("fails a report whose month is damaged, without sending it or marking it sent", async () => {
-    const { api, fakes } = await createDueDevice();
-    fakes.storage.items.set(DECEMBER_KEY, "{");
-
-    const services = await relaunch(fakes);
-
-    expect(getErrors(services.reportDelivery)).toEqual(["damagedLog"]);
-    expect([api.sentMails, getSentPeriod(services)]).toEqual([[], null]);
-  });
-
-  test("does not repeat a mail whose success could not be stored", async () => {
-    const { api, delivery, fakes } = await createDueDevice();
-    fakes.storage.beforeWrite = () => api.sentMails.length > 0 && throwStorageError();
-    await delivery.sendDueReports();
-    await delivery.sendDueReports();
-
-    fakes.storage.beforeWrite = () => {};
-    await delivery.sendDueReports();
-    await relaunch(fakes);
-
-    expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
   });
 });
 
@@ -327,14 +210,38 @@ test("findEditedPeriod returns a sent period only between an edit and its resend
   expect(await delivery.findEditedPeriod()).toBeNull();
 });
 
-test("clearDeviceState removes the outbox, the notifications and the background task", async () => {
-  const { api, delivery, fakes } = await createDueDevice();
-  api.setFailure("/reports/send", 503);
-  await fakes.backgroundTask.run();
+describe("Delete all data", () => {
+  test("removes the outbox, the notifications and the background task", async () => {
+    const { api, delivery, fakes, services } = await createDueDevice();
+    api.setFailure("/reports/send", 503);
+    await fakes.backgroundTask.run();
 
-  await delivery.clearDeviceState();
+    await services.erase.deleteAllData();
 
-  expect(getErrors(delivery)).toEqual([]);
-  expect(fakes.storage.items.has("reportDelivery")).toBe(false);
-  expect([fakes.notifications.requests.size, fakes.backgroundTask.isEnabled]).toEqual([0, false]);
+    expect(getErrors(delivery)).toEqual([]);
+    expect(fakes.storage.items.has("reportDelivery")).toBe(false);
+    expect([fakes.notifications.requests.size, fakes.backgroundTask.isEnabled]).toEqual([0, false]);
+  });
+
+  test("does not mail a queued report from the emptied log", async () => {
+    const { api, delivery, services } = await createScheduledDevice();
+    api.setFailure("/reports/send", 503);
+    await delivery.sendReport(REQUEST);
+    api.setFailure("/reports/send", null);
+
+    await services.erase.deleteAllData();
+    await delivery.sendDueReports();
+
+    expect(api.sentMails).toEqual([]);
+  });
+
+  test("does not write the last sent period back into the log", async () => {
+    const { delivery, fakes, services } = await createDueDevice();
+    await fakes.backgroundTask.run();
+
+    await services.erase.deleteAllData();
+    await delivery.sendDueReports();
+
+    expect(await services.ledger.repository.listDocumentKeys()).toEqual([]);
+  });
 });

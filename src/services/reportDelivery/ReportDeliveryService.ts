@@ -1,12 +1,12 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
-import { getToday, shiftDate } from "../../domain/dates";
+import { getToday } from "../../domain/dates";
 import { listMonthsInPeriod, type Period } from "../../domain/periods";
 import { deriveId } from "../../domain/records/ids";
 import type { ReportSchedule } from "../../domain/records/profile";
 import {
-  containsPeriod,
+  addSentReport,
   getReportStatus,
   mergePeriods,
   needsAttention,
@@ -15,15 +15,18 @@ import {
   type DeliveryError,
   type OutboxReport,
 } from "../../domain/schedule/outbox";
-import { getDuePeriod, getNextSend, type LastSend } from "../../domain/schedule/sendTimes";
+import {
+  advanceLastSend,
+  getDuePeriod,
+  getNextSend,
+  selectLaterSend,
+  type LastSend,
+} from "../../domain/schedule/sendTimes";
 import type { Adapters } from "../../platform/adapters";
 import type { Ledger } from "../ledger/Ledger";
 import type { SubscriptionService } from "../subscription/SubscriptionService";
 import { Outbox } from "./Outbox";
 import type { ReportSender } from "./ReportSender";
-
-/** How long after its end a sent period is checked for edits: past the next year's filing date. */
-const SENT_REPORT_RETENTION_DAYS = 480;
 
 export type ScheduleSettings = Pick<
   ReportSchedule,
@@ -44,7 +47,7 @@ interface Dependencies extends Pick<
   ledger: Ledger;
   sender: ReportSender;
   subscription: SubscriptionService;
-  /** Fetches other devices' changes. Resolves to false while this device holds only part of the log. */
+  /** Fetches other devices' changes. Resolves to false while the log is partial or not merged yet. */
   syncLedger: () => Promise<boolean>;
 }
 
@@ -187,25 +190,16 @@ export class ReportDeliveryService {
       : null;
   }
 
-  /** The later of this device's record and the synced one. */
   private getLastSend(): LastSend | null {
-    const local = this.outbox.store.getState().lastSend;
-    const synced = this.dependencies.ledger.store.getState().profile.sentPeriod;
-    if (local === null || synced === null) return local ?? synced;
-    const isLocalLater =
-      local.lastSentPeriodEnd === synced.lastSentPeriodEnd
-        ? local.lastSentAt > synced.lastSentAt
-        : local.lastSentPeriodEnd > synced.lastSentPeriodEnd;
-    return isLocalLater ? local : synced;
+    const { sentPeriod } = this.dependencies.ledger.store.getState().profile;
+    return selectLaterSend(sentPeriod, this.outbox.store.getState().lastSend);
   }
 
   private async queueScheduledReport(requestedPeriod: Period | null): Promise<void> {
     const { clock } = this.dependencies;
-    const [schedule, lastSend, timestamp] = [
-      this.getActiveSchedule(),
-      this.getLastSend(),
-      clock.getTimestamp(),
-    ];
+    const schedule = this.getActiveSchedule();
+    const lastSend = this.getLastSend();
+    const timestamp = clock.getTimestamp();
     const current = this.outbox.find(SCHEDULED_REPORT_ID);
     const planned = schedule
       ? planScheduledReport({
@@ -247,20 +241,20 @@ export class ReportDeliveryService {
   }
 
   private async recordScheduledSend(period: Period, csvHash: string): Promise<void> {
-    const { clock } = this.dependencies;
-    const oldestRetainedDate = shiftDate(getToday(clock), -SENT_REPORT_RETENTION_DAYS);
-    const earlierReports = this.outbox.store
-      .getState()
-      .sentReports.filter(
-        (sent) => sent.period.endDate >= oldestRetainedDate && !containsPeriod(period, sent.period),
-      );
-    const previousEnd = this.getLastSend()?.lastSentPeriodEnd ?? period.endDate;
+    const { clock, ledger } = this.dependencies;
+    const { reportSchedule } = ledger.store.getState().profile;
+    // The log was erased during the request.
+    if (!reportSchedule) return this.outbox.remove(SCHEDULED_REPORT_ID);
+    const { sentReports } = this.outbox.store.getState();
     await this.outbox.remove(SCHEDULED_REPORT_ID, {
-      sentReports: [...earlierReports, { period, csvHash }],
-      lastSend: {
-        lastSentPeriodEnd: previousEnd > period.endDate ? previousEnd : period.endDate,
-        lastSentAt: clock.getTimestamp(),
-      },
+      sentReports: addSentReport(sentReports, { period, csvHash }, getToday(clock)),
+      lastSend: advanceLastSend(
+        reportSchedule,
+        this.getLastSend(),
+        period,
+        clock.getTimestamp(),
+        clock,
+      ),
     });
     await this.outbox.setNextSendTime(null);
   }
@@ -268,11 +262,9 @@ export class ReportDeliveryService {
   /** Brings the screens, the system and the synced record up to date with the outbox. */
   private async publishState(): Promise<void> {
     const { backgroundTask, clock, ledger, notifications } = this.dependencies;
-    const [schedule, lastSend, timestamp] = [
-      this.getActiveSchedule(),
-      this.getLastSend(),
-      clock.getTimestamp(),
-    ];
+    const schedule = this.getActiveSchedule();
+    const lastSend = this.getLastSend();
+    const timestamp = clock.getTimestamp();
     const { outbox, lastSend: localLastSend } = this.outbox.store.getState();
     this.store.setState({
       overdueReport: outbox.find((report) => needsAttention(report, timestamp)),
@@ -281,7 +273,9 @@ export class ReportDeliveryService {
     await this.outbox.setNextSendTime(
       schedule && getNextSend(schedule, lastSend, timestamp, clock).sendAt,
     );
-    await backgroundTask.setEnabled(schedule !== null || outbox.length > 0);
+    // The task also runs during a lapse, since the user can renew without opening the app.
+    const isScheduleEnabled = ledger.store.getState().profile.reportSchedule?.enabled ?? false;
+    await backgroundTask.setEnabled(isScheduleEnabled || outbox.length > 0);
     if (localLastSend !== null && lastSend === localLastSend) {
       await ledger.updateProfile(() => ({ sentPeriods: [{ id: "sentPeriod", ...localLastSend }] }));
     }
