@@ -124,7 +124,7 @@ export function listScheduleCLines(summary: TaxYearSummary): ScheduleCLine[] {
     },
     {
       lineNumber: "43",
-      label: "Date placed in service",
+      label: "Placed in service",
       detail: "First used for business",
       value: placedInServiceDate && formatDate(placedInServiceDate, "MM/dd/yyyy"),
     },
@@ -135,7 +135,7 @@ export function listScheduleCLines(summary: TaxYearSummary): ScheduleCLine[] {
       label: "Other miles",
       detail:
         odometer.totalTenths === null
-          ? "Logged miles only, without the odometer"
+          ? "Logged miles only"
           : `Includes ${formatMiles(odometer.totalTenths - summary.loggedTenths)} not logged`,
       value: formatMiles(summary.otherTenths),
     },

@@ -21,7 +21,7 @@ export function FigureRow({ lineNumber, label, detail, value, onPress }: FigureR
     <ListRow
       accessible
       role={onPress ? "button" : "group"}
-      aria-label={[lineNumber && `Line ${lineNumber}`, label, valueText, detail]
+      aria-label={[lineNumber && `Line ${lineNumber}`, label, detail, valueText]
         .filter(Boolean)
         .join(", ")}
       variant="plain"

@@ -6,7 +6,7 @@ import { BreakdownLine, RateBreakdown } from "../../components/RateBreakdown";
 import { ReadOnlyNotice } from "../../components/ReadOnlyNotice";
 import { ReviewRow } from "../../components/ReviewRow";
 import { SteppedHeadline } from "../../components/SteppedHeadline";
-import { LoadingState, Screen, SectionHeader, StatCard, Text } from "../../components/ui";
+import { Divider, LoadingState, Screen, SectionHeader, StatCard, Text } from "../../components/ui";
 import { VehicleFilter } from "../../components/VehicleFilter";
 import { formatDollars, formatMiles } from "../../domain/format";
 import { getYearPeriod } from "../../domain/periods";
@@ -104,8 +104,11 @@ function SummaryContent({ summary, combinedReport }: SummaryContentProps) {
       <OdometerSection summary={summary} isEditable={isEditable} />
       <SectionHeader title="How line 9 adds up" />
       <RateBreakdown report={report}>
+        {report.rateLines.length > 0 && <Divider />}
         <BreakdownLine label="Mileage total" amount={formatDollars(report.deductionCents)} />
         <BreakdownLine label="Parking and tolls" amount={formatDollars(report.tollsCents)} />
+        <Divider />
+        <BreakdownLine label="Line 9" amount={formatDollars(summary.expenseCents)} />
       </RateBreakdown>
       {combinedCents !== summary.expenseCents && (
         <Text variant="caption" tone="secondary">
