@@ -1,10 +1,14 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { formatDollars } from "../domain/format";
 import type { PeriodUnit } from "../domain/periods";
 import { Badge, IconButton, Text } from "./ui";
+
+const DISPLAY_CHARACTER_WIDTH = 25;
+/** The screen's margins and the two buttons with their gaps. */
+const RESERVED_WIDTH = 136;
 
 interface SteppedHeadlineProps {
   label: string;
@@ -22,6 +26,8 @@ interface SteppedHeadlineProps {
 /** A period's deduction, between the buttons that change the period. */
 export function SteppedHeadline({ label, amountCents, isEstimate, stepper }: SteppedHeadlineProps) {
   const amount = amountCents === undefined ? "…" : formatDollars(amountCents);
+  const { width } = useWindowDimensions();
+  const fitsDisplaySize = amount.length * DISPLAY_CHARACTER_WIDTH <= width - RESERVED_WIDTH;
   return (
     <View className="flex-row items-center gap-2 py-1">
       {stepper && (
@@ -41,7 +47,11 @@ export function SteppedHeadline({ label, amountCents, isEstimate, stepper }: Ste
         <Text variant="eyebrow" className="text-center">
           {label}
         </Text>
-        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={fitsDisplaySize ? "display" : "title"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {amount}
         </Text>
         {isEstimate && <Badge label="Estimate" tone="warning" />}
