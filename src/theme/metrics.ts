@@ -12,6 +12,9 @@ export const typeRamp = {
   eyebrow: { fontSize: 11, lineHeight: 14, fontWeight: "700", letterSpacing: 0.7 },
 } as const;
 
+/** Dynamic Type goes up to 3.6, at which a header and a footer would leave no room for content. */
+export const MAX_FONT_SCALE = 2;
+
 export type TypeStyleName = keyof typeof typeRamp;
 
 /** Each key is a Tailwind class: `rounded-card`. */

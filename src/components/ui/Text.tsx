@@ -5,6 +5,7 @@ import {
   type TextStyle,
 } from "react-native";
 
+import { MAX_FONT_SCALE } from "../../theme/metrics";
 import { mergeClassNames } from "./mergeClassNames";
 
 const textVariants = cva("", {
@@ -48,6 +49,12 @@ export interface TextProps extends NativeTextProps {
 const FIGURE_VARIANTS: TextVariant[] = ["display", "total", "figure"];
 const TABULAR_STYLE: TextStyle = { fontVariant: ["tabular-nums"] };
 
+/**
+ * iOS scales the font but not `lineHeight`, so a frame that is rounded below that height never
+ * fits and the text shrinks to 4 points.
+ */
+const NATURAL_LINE_HEIGHT_STYLE: TextStyle = { lineHeight: undefined };
+
 /** Large variants scale less under Dynamic Type, as the system's titles do. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
@@ -67,8 +74,12 @@ export function Text({
   return (
     <NativeText
       className={mergeClassNames(textVariants({ variant, tone }), className)}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={isTabular ? [TABULAR_STYLE, style] : style}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      style={[
+        isTabular && TABULAR_STYLE,
+        props.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT_STYLE,
+        style,
+      ]}
       {...props}
     />
   );

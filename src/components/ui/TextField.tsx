@@ -3,7 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { useContext, useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
-import { typeRamp } from "../../theme/metrics";
+import { MAX_FONT_SCALE, typeRamp } from "../../theme/metrics";
 import { useThemeColors } from "../../theme/useThemeColors";
 import { FocusedFieldContext } from "./FormScrollView";
 import { Icon } from "./Icon";
@@ -80,6 +80,7 @@ export function TextField({
         <Input
           accessibilityLabel={label}
           accessibilityHint={message}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.tertiary}
           selectionColor={colors.accent}
           style={[styles.input, { color: colors.primary }]}
