@@ -4,7 +4,7 @@ import { useThemeColors } from "../../theme/useThemeColors";
 import { Text, type Tone } from "./Text";
 
 export function Spinner({ label, tone = "secondary" }: { label: string; tone?: Tone }) {
-  return <ActivityIndicator aria-label={label} color={useThemeColors()[tone]} />;
+  return <ActivityIndicator accessible aria-label={label} color={useThemeColors()[tone]} />;
 }
 
 export function LoadingState({ label = "Loading…" }: { label?: string }) {

@@ -1,7 +1,7 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
 import { useContext, useEffect, useRef, useState, type ReactNode } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { MAX_FONT_SCALE, typeRamp } from "../../theme/metrics";
 import { useThemeColors } from "../../theme/useThemeColors";
@@ -58,6 +58,11 @@ export function TextField({
   const characterCount = props.value?.length ?? 0;
   const focusState = isFocused ? "focused" : "idle";
   const message = error || hint;
+
+  // iOS does not announce the alert role.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   const containerRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
