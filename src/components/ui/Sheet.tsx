@@ -18,6 +18,8 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { registerOpenSheet } from "./toastStore";
 
+const PAN_THRESHOLD = 12;
+
 export const IsInsideSheetContext = createContext(false);
 
 export interface SheetProps {
@@ -75,6 +77,9 @@ function SheetSurface({
       accessibilityLabel={null}
       topInset={insets.top + 8}
       enablePanDownToClose={!hasUnsavedInput}
+      // Leaves horizontal swipes to a calendar or a row of chips.
+      activeOffsetY={[-PAN_THRESHOLD, PAN_THRESHOLD]}
+      failOffsetX={[-PAN_THRESHOLD, PAN_THRESHOLD]}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       onClose={onClose}

@@ -27,6 +27,8 @@ export function IosDateTimePicker({
       mode={mode}
       // UIKit's inline style shows a time as a compact button; its inline time control is the wheel.
       display={mode === "time" && display === "inline" ? "spinner" : display}
+      // The picker sets its own width, so it does not stretch with its container.
+      style={{ alignSelf: "center" }}
       value={parseValue(value)}
       minimumDate={minimumValue ? parseValue(minimumValue) : undefined}
       maximumDate={maximumValue ? parseValue(maximumValue) : undefined}

@@ -38,6 +38,8 @@ export function RootLayout() {
                   : "default",
                 animationDuration: 280,
                 gestureEnabled: route.name !== "onboarding",
+                // From iOS 26 a swipe anywhere goes back, which would take over the map's panning.
+                fullScreenGestureEnabled: route.name === "leg" ? false : undefined,
               })}
             />
           </LaunchGate>
