@@ -1,10 +1,10 @@
+import { hide as hideSplashScreen } from "expo-splash-screen";
 import DatabaseZap from "lucide-react-native/icons/database-zap";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type ReactNode } from "react";
 
 import { RestoreSheet } from "../../components/backup/RestoreSheet";
 import { RecoveryActions } from "../../components/sync/RecoveryActions";
-import { EmptyState, LoadingState } from "../../components/ui";
+import { EmptyState, LoadingState, Screen } from "../../components/ui";
 import type { DocumentProblem } from "../../domain/LedgerError";
 import { loadServices } from "../../services/createServices";
 import { useLedger } from "../../store/ledgerHooks";
@@ -30,10 +30,13 @@ const PROBLEM_TEXTS: Record<DocumentProblem, { title: string; message: string }>
 export function LaunchGate({ children }: { children: ReactNode }) {
   const services = useServices();
   const status = useLedger((state) => state.status);
+  useEffect(() => {
+    if (status !== "loading") hideSplashScreen();
+  }, [status]);
   if (status === "ready") return children;
   const retryAction = { label: "Try again", onPress: () => void loadServices(services) };
   return (
-    <View className="flex-1 bg-canvas">
+    <Screen headerLeading={null}>
       {status === "loading" ? (
         <LoadingState label="Opening your log…" />
       ) : (
@@ -47,6 +50,6 @@ export function LaunchGate({ children }: { children: ReactNode }) {
         </EmptyState>
       )}
       <RestoreSheet />
-    </View>
+    </Screen>
   );
 }
