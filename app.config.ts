@@ -16,12 +16,16 @@ const appConfig: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     deploymentTarget: "17.0",
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
     entitlements: {
       "com.apple.developer.icloud-container-identifiers": [`iCloud.${bundleIdentifier}`],
       "com.apple.developer.icloud-services": ["CloudKit"],
+      // Xcode refuses to export an ad hoc build without it. eas.json sets it to Production.
+      "com.apple.developer.icloud-container-environment":
+        process.env.ICLOUD_CONTAINER_ENVIRONMENT ?? "Development",
     },
     infoPlist: {
       RCTAsyncStorageExcludeFromBackup: false,
@@ -51,7 +55,7 @@ const appConfig: ExpoConfig = {
     },
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
       {

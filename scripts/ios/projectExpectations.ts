@@ -78,6 +78,11 @@ export const projectExpectations: ProjectExpectation[] = [
     pattern: matchArrayItem("com.apple.developer.icloud-container-identifiers", "iCloud\\."),
   },
   {
+    description: "iCloud environment",
+    file: ENTITLEMENTS,
+    pattern: matchEntry("com.apple.developer.icloud-container-environment", "<string>"),
+  },
+  {
     description: "widget target",
     file: PROJECT,
     pattern: /com\.apple\.product-type\.app-extension/,
