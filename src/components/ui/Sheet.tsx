@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "expo-router";
@@ -17,6 +18,7 @@ import { useThemeColors } from "../../theme/useThemeColors";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { registerOpenSheet } from "./toastStore";
+import { FocusedFieldContext, useFocusedFieldScrolling } from "./useFocusedFieldScrolling";
 
 const PAN_THRESHOLD = 12;
 
@@ -70,6 +72,8 @@ function SheetSurface({
   children,
 }: Omit<SheetProps, "isOpen">) {
   const insets = useSafeAreaInsets();
+  const { scrollViewRef, contentRef, scrollHandlers, scrollToField } =
+    useFocusedFieldScrolling<BottomSheetScrollViewMethods>();
   return (
     <BottomSheet
       accessible={false}
@@ -87,8 +91,14 @@ function SheetSurface({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        ref={scrollViewRef}
+        {...scrollHandlers}
+      >
         <View
+          ref={contentRef}
+          collapsable={false}
           role="dialog"
           aria-label={title}
           className="gap-3"
@@ -101,7 +111,9 @@ function SheetSurface({
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
           {!!message && <Text tone="secondary">{message}</Text>}
-          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+          <IsInsideSheetContext value>
+            <FocusedFieldContext value={scrollToField}>{children}</FocusedFieldContext>
+          </IsInsideSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheet>

@@ -5,12 +5,12 @@ import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } f
 
 import { MAX_FONT_SCALE, typeRamp } from "../../theme/metrics";
 import { useThemeColors } from "../../theme/useThemeColors";
-import { FocusedFieldContext } from "./FormScrollView";
 import { Icon } from "./Icon";
 import { mergeClassNames } from "./mergeClassNames";
 import { IsInsideSheetContext } from "./Sheet";
 import { SheetTextInput } from "./SheetTextInput";
 import { Text } from "./Text";
+import { FocusedFieldContext } from "./useFocusedFieldScrolling";
 
 const fieldVariants = cva(
   "min-h-[50px] flex-row items-center gap-2.5 rounded-control border bg-card px-3.5",

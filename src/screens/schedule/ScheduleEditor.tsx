@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { Keyboard, type ScrollView } from "react-native";
 
 import { DiscardGuard } from "../../components/DiscardGuard";
@@ -30,14 +30,6 @@ export function ScheduleEditor() {
   // Only the edited fields, so that a change that arrives by sync shows in the others.
   const [edits, setEdits] = useState<Partial<Settings>>({});
   const [isSaving, setIsSaving] = useState(false);
-
-  // The only text fields are at the end, where the keyboard would cover them.
-  useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () =>
-      scrollViewRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   const savedSettings: Settings = reportSchedule ?? DEFAULT_SETTINGS;
   const settings = { ...savedSettings, ...edits };
