@@ -8,6 +8,9 @@ import type { ColorName } from "../../theme/colors";
 import { useThemeColors } from "../../theme/useThemeColors";
 import { ReadyLegCard } from "./ReadyLegCard";
 
+/** The line is clipped to its row: iOS resolves a percentage once, not when the row grows. */
+const MAX_LINE_LENGTH = 1000;
+
 function getLineColor({ status, tag }: Leg): ColorName {
   if (status === "pending") return "warning";
   if (status === "failed") return "error";
@@ -26,7 +29,7 @@ export const LegRow = memo(function LegRow({ leg, isEditable }: { leg: Leg; isEd
             x1={7}
             x2={7}
             y1={0}
-            y2="100%"
+            y2={MAX_LINE_LENGTH}
             stroke={colors[getLineColor(leg)]}
             strokeWidth={2}
             strokeDasharray={leg.status === "ready" ? undefined : "6 4"}
