@@ -45,6 +45,10 @@ const APP_IMPORT_BANS = [
     allowTypeImports: true,
     message: "Import lucide-react-native/icons/NAME; the index adds every icon to the bundle.",
   },
+  {
+    regex: "^date-fns$",
+    message: "Import date-fns/NAME; the index adds every function to the bundle.",
+  },
   { regex: "^@react-navigation/", message: "Import from expo-router." },
   { regex: "^node:", message: "Node's modules do not exist on the phone." },
 ];

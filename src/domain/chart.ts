@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
 import { shiftDate, toCalendarDate, type IsoDate } from "./dates";
 import type { Totals } from "./day";

@@ -1,4 +1,5 @@
-import { addDays, format } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
 
 /** A calendar date, `2026-07-01`. Dates of this form sort as text. */
 export type IsoDate = string;

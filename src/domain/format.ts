@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 import { getMonthKey, getYear, toCalendarDate, type IsoDate, type MonthKey } from "./dates";
 

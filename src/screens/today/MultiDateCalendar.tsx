@@ -1,4 +1,6 @@
-import { eachDayOfInterval, endOfMonth, getDay } from "date-fns";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { getDay } from "date-fns/getDay";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
