@@ -14,6 +14,7 @@ import {
   waitUntilAddStopCloses,
 } from "../../../dev/testing/daySteps";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { createPlaceEdit } from "../../domain/edits/bulkEdits";
 
 const listPlaceNames = ({ ledger }) =>
   ledger.store.getState().profile.places.map(({ name }) => name);
@@ -166,6 +167,18 @@ test("saves the match as a place under the typed name", async () => {
   await screen.findByText("Saved Client to Places");
   expect(listPlaceNames(services)).toEqual(["Client"]);
   expect(listStopNames()).toEqual(["Client"]);
+});
+
+test("links the stop to the place saved with it, so that an edit of the place can update it", async () => {
+  const { services } = await renderAddStop();
+  await addAsPlace(PRAIRIE_RD, "Client");
+  await screen.findByText("Saved Client to Places");
+  const [{ id }] = services.ledger.store.getState().profile.places;
+
+  const renamedPlace = await services.places.edit(id, { name: "Acme" });
+  await services.bulkEdits.apply(createPlaceEdit(renamedPlace), [2026]);
+
+  await waitFor(() => expect(listStopNames()).toEqual(["Acme"]));
 });
 
 test("adds the stop at the free place limit, and saves the place after a purchase", async () => {

@@ -25,11 +25,13 @@ export function useAddStop(
   const runWhenSubscribed = useSubscriptionGate();
   // One id for the screen, so that a double tap adds one stop.
   const [id] = useState(createId);
+  // The stop is stored first and refers to its place by this id, however much later that is saved.
+  const [placeId] = useState(createId);
 
   function savePlace(place: NewPlace) {
     const save = () =>
       runSaveAction(async () => {
-        await places.add(place);
+        await places.add({ ...place, id: placeId });
         showToast({ tone: "success", message: `Saved ${place.name} to Places` });
       });
     if (places.canAdd()) void save();
@@ -42,7 +44,7 @@ export function useAddStop(
         ...dayKey,
         id,
         minuteOfDay,
-        location: { ...location, label: placeName ?? location.label },
+        location: placeName === undefined ? location : { ...location, placeId, label: placeName },
       });
       // A second tap, or a retry after the user has left, must not close another screen.
       if (!navigation.isFocused()) return;

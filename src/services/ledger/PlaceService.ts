@@ -49,8 +49,9 @@ export class PlaceService {
     );
   }
 
-  /** Rejects with `limitReached` at the free tier's cap. */
+  /** Rejects with `limitReached` at the free tier's cap. Pass `id` when a stop already refers to the place. */
   async add({
+    id = this.adapters.createId(),
     name,
     address,
     lat,
@@ -59,8 +60,7 @@ export class PlaceService {
     reminderOn = false,
     defaultNote = "",
     defaultTag = "business",
-  }: NewPlace): Promise<Place> {
-    const id = this.adapters.createId();
+  }: NewPlace & { id?: string }): Promise<Place> {
     const createdAt = this.adapters.clock.getTimestamp();
     const profile = await this.ledger.updateProfile(({ places }) => {
       if (!this.canAdd())
