@@ -1,5 +1,5 @@
 import { HOUR_MS, type IsoDate } from "./dates";
-import { compareStops, type Day, type DayKey } from "./day";
+import { compareStops, getArrivalMinute, type Day, type DayKey } from "./day";
 import type { Leg } from "./leg";
 import {
   createLocationFromPlace,
@@ -104,6 +104,19 @@ export function findPreviousStop(
     .at(-1)
     ?.stops.at(-1);
   return stop && timestamp - stop.arrivedAt < PREVIOUS_STOP_MAX_AGE_MS ? stop : undefined;
+}
+
+/**
+ * Whether a day with `stops` can begin at midnight at `previousStop`: it is empty, or its only stop
+ * is elsewhere, in which case the drive there has no leg yet.
+ */
+export function canStartFrom(previousStop: Stop, stops: Stop[]): boolean {
+  return (
+    stops.length <= 1 &&
+    stops.every(
+      (stop) => getArrivalMinute(stop) > 0 && getLocationKey(stop) !== getLocationKey(previousStop),
+    )
+  );
 }
 
 /** The latest routed leg between the same two locations as `leg`. */

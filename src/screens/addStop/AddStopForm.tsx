@@ -44,7 +44,7 @@ function listCandidates(search: AddressSearch, places: Place[]): StopLocation[] 
   }
 }
 
-export function AddStopForm({ dayKey }: { dayKey: DayKey }) {
+export function AddStopForm(props: { dayKey: DayKey }) {
   const today = useToday();
   const { places } = useProfile();
   const [text, setText] = useState("");
@@ -53,8 +53,8 @@ export function AddStopForm({ dayKey }: { dayKey: DayKey }) {
   const [placeNameText, setPlaceNameText] = useState<string | null>(null);
   const { search, retry } = useAddressSearch(text);
   const knownLocations = useKnownLocations(text);
-  const arrivalTime = useArrivalTime(dayKey);
-  const addStop = useAddStop(dayKey, arrivalTime.chosenMinute);
+  const { dayKey, chosenMinute, rowProps } = useArrivalTime(props.dayKey);
+  const addStop = useAddStop(dayKey, chosenMinute);
 
   const candidates = listCandidates(search, places);
   const candidate = candidates[candidateIndex] ?? candidates[0];
@@ -62,7 +62,7 @@ export function AddStopForm({ dayKey }: { dayKey: DayKey }) {
   const placeName = canSavePlace && placeNameText !== null ? parseName(placeNameText) : undefined;
   const isTyping = text.trim() !== "";
   const hasSuggestions = isTyping && knownLocations.length > 0;
-  const arrivalRow = <ArrivalTimeRow {...arrivalTime.rowProps} />;
+  const arrivalRow = <ArrivalTimeRow {...rowProps} />;
 
   function changeText(newText: string) {
     setText(newText);

@@ -160,6 +160,19 @@ test("inserts a stop at 12:00 between stops at 09:00 and 15:00", async () => {
   expect(listStopNames()).toEqual(["Office", "Title company", "Sign shop"]);
 });
 
+test("keeps the date of a time that was set before midnight", async () => {
+  const { fakes, services } = await renderAddStop("empty-subscriber");
+  fireEvent(await screen.findByLabelText("Arrival time"), "change", "23:50");
+  fakes.clock.setTime("2026-12-16T00:01:00-06:00");
+  fakes.appLifecycle.emitForeground();
+  await screen.findByText("Add stop · Dec 15");
+
+  await pressButton(/Title company/);
+  await waitUntilAddStopCloses();
+
+  expect((await services.ledger.getMonth("2026-12")).days).toMatchObject([{ date: "2026-12-15" }]);
+});
+
 test("saves the match as a place under the typed name", async () => {
   const { services } = await renderAddStop();
   await addAsPlace(PRAIRIE_RD, "Client");

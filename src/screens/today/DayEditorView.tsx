@@ -114,7 +114,7 @@ const DayLayout = memo(function DayLayout({
         <NextStops
           key={`${dayKey.vehicleId} ${stops.at(-1)?.id}`}
           dayKey={dayKey}
-          lastStop={stops.at(-1)}
+          dayStops={stops}
         />
       )}
       {isEditable && stops.length > 0 && (

@@ -8,7 +8,7 @@ import { useSaveAction } from "../../components/useSaveAction";
 import type { DayKey } from "../../domain/day";
 import type { StopLocation } from "../../domain/location";
 import type { Stop } from "../../domain/records/month";
-import { findPreviousStop, rankNextStops } from "../../domain/suggestions";
+import { canStartFrom, findPreviousStop, rankNextStops } from "../../domain/suggestions";
 import { useAdapters } from "../../platform/AdaptersContext";
 import { useProfile } from "../../store/ledgerHooks";
 import { useServices } from "../../store/ServicesContext";
@@ -16,23 +16,23 @@ import { useRecentDaysSnapshot } from "./useRecentDaysSnapshot";
 
 const MAX_CHIP_COUNT = 8;
 
-/** Give it a new `key` whenever `lastStop` changes: one instance adds at most one stop. */
-export function NextStops({ dayKey, lastStop }: { dayKey: DayKey; lastStop: Stop | undefined }) {
+/** Give it a new `key` whenever the last of `dayStops` changes: one instance appends at most one stop. */
+export function NextStops({ dayKey, dayStops }: { dayKey: DayKey; dayStops: Stop[] }) {
   const { stops } = useServices();
   const { clock, createId, haptics } = useAdapters();
   const runSaveAction = useSaveAction();
   const { places } = useProfile();
   const getRecentDays = useRecentDaysSnapshot();
   const [stopId] = useState(createId);
+  const lastStop = dayStops.at(-1);
 
   const locations = useMemo(
     () => rankNextStops(getRecentDays(), places, lastStop).slice(0, MAX_CHIP_COUNT),
     [getRecentDays, places, lastStop],
   );
-  const previousStop = lastStop
-    ? undefined
-    : findPreviousStop(getRecentDays(), dayKey, clock.getTimestamp());
-  if (locations.length === 0 && !previousStop) return null;
+  const previousStop = findPreviousStop(getRecentDays(), dayKey, clock.getTimestamp());
+  const offersPreviousStop = previousStop !== undefined && canStartFrom(previousStop, dayStops);
+  if (locations.length === 0 && !offersPreviousStop) return null;
 
   function chainStop(addStop: () => Promise<void>) {
     void runSaveAction(async () => {
@@ -45,11 +45,11 @@ export function NextStops({ dayKey, lastStop }: { dayKey: DayKey; lastStop: Stop
     <View className="gap-2">
       <SectionHeader title={lastStop ? "Next stop" : "Start from"} className="pt-1" />
       <ChipRow>
-        {previousStop && (
+        {offersPreviousStop && (
           <Chip
             icon={MoonStar}
             accessibilityHint="Adds this stop"
-            label={`Continue from ${previousStop.label}`}
+            label={`${lastStop ? "Came" : "Continue"} from ${previousStop.label}`}
             onPress={() => chainStop(() => stops.startFromPreviousStop(dayKey, previousStop))}
           />
         )}

@@ -129,6 +129,20 @@ describe("next stops", () => {
     expect(listStopNames()).toEqual(["Sign shop"]);
     await expectTotals("0.0", "0.0", "$0.00");
   });
+
+  test("still offers the previous stop once the arrival after midnight is logged", async () => {
+    const { fakes } = await renderApp({ scenario: "empty-subscriber" });
+    fakes.clock.setTime("2026-12-15T23:30:00-06:00");
+    await pressChip("Sign shop");
+    setTimeAndForeground(fakes, "2026-12-16T00:20:00-06:00");
+    await screen.findByText("Wednesday, December 16");
+    await pressChip("Office");
+
+    await pressChip("Came from Sign shop");
+
+    expect(listStopNames()).toEqual(["Sign shop", "Office"]);
+    await expectTotals("6.2", "0.0", "$4.71");
+  });
 });
 
 describe("editing stops", () => {

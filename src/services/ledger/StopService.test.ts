@@ -43,6 +43,14 @@ describe("adding", () => {
     expect(day.getLabels()).toEqual(["A"]);
   });
 
+  test("starting from the previous day's stop twice adds it once", async () => {
+    const yesterday = createDayFixture(services, { date: "2026-12-14" });
+    await yesterday.addStopAt("A", 23);
+    await services.stops.startFromPreviousStop(day.key, yesterday.getStop(0));
+    await services.stops.startFromPreviousStop(day.key, yesterday.getStop(0));
+    expect(day.getLabels()).toEqual(["A"]);
+  });
+
   test("a stop without a time is appended after one whose time is later than now", async () => {
     await day.addStopAt("A", 15);
     await day.addStops("B");

@@ -3,6 +3,7 @@ import { getArrivalAtMinute } from "../../domain/edits/arrival";
 import * as stopEdits from "../../domain/edits/stopEdits";
 import { getStopLocation, type StopLocation } from "../../domain/location";
 import type { Stop } from "../../domain/records/month";
+import { canStartFrom } from "../../domain/suggestions";
 import type { DayEditor } from "./DayEditor";
 
 interface AddStopInput extends Omit<stopEdits.NewStop, "id"> {
@@ -26,10 +27,11 @@ export class StopService {
     });
   }
 
-  /** Starts an empty day at midnight where the previous day ended. */
+  /** Starts a day that has no leg at midnight, where the previous day ended. */
   async startFromPreviousStop({ date, vehicleId }: DayKey, previousStop: Stop): Promise<void> {
     await this.editor.update({ date, vehicleId }, (month, context) => {
-      if (findDay(month.days, { date, vehicleId })) return {};
+      const stops = findDay(month.days, { date, vehicleId })?.stops ?? [];
+      if (!canStartFrom(previousStop, stops)) return {};
       const arrival = {
         ...getArrivalAtMinute(date, 0, undefined, context),
         isTimeApproximate: true,
