@@ -20,6 +20,7 @@ import { PurposeField } from "./PurposeField";
 import { RouteList } from "./RouteList";
 import { useFieldScrolling } from "./useFieldScrolling";
 import { useLegForm } from "./useLegForm";
+import { useLoadAlternatives } from "./useLoadAlternatives";
 
 interface LegEditorProps {
   day: Day;
@@ -32,6 +33,7 @@ export function LegEditor({ day, leg, startsManual }: LegEditorProps) {
   const vehicle = useProfile().vehicles.find(({ id }) => id === day.vehicleId);
   const isEditable = vehicle !== undefined && isVehicleEditable(vehicle, allowances);
   const form = useLegForm(leg, startsManual);
+  useLoadAlternatives(leg);
   const { scrollViewRef, scrollToField, getSectionProps } = useFieldScrolling();
   const sectionProps = { leg, form, isEditable };
 

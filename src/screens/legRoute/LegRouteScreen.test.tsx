@@ -3,6 +3,7 @@ import { router } from "expo-router";
 
 import { FAIRHAVEN_MATCHES, FAIRHAVEN_ROUTES } from "../../../dev/fairhaven/fixedAnswers";
 import { CAR_ID, VAN_ID } from "../../../dev/scenarios/sampleProfile";
+import { pressButton, typeText } from "../../../dev/testing/daySteps";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { findLeg } from "../../domain/day";
 import { createLocationFromMatch, createLocationFromText } from "../../domain/location";
@@ -37,14 +38,6 @@ async function openReadyLeg(params) {
   await waitFor(() => expect(getLeg().status).toBe("ready"));
   await openLeg(getLeg(), params);
   return { ...app, getLeg };
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 function postFromMap(message) {
@@ -287,6 +280,19 @@ describe("legs without a route", () => {
     app.api.releaseResponses("/routes");
 
     await screen.findAllByRole("radio", { name: /via/ });
+    expect(screen.getByText("8.0 mi · Manual")).toBeOnTheScreen();
+  });
+
+  test("lists the routes of a leg whose miles were typed offline, and keeps the miles", async () => {
+    const app = await renderApp({ scenario: "empty" });
+    app.fakes.network.setConnected(false);
+    const getLeg = await addLeg(app);
+    await app.services.legs.edit(getLeg(), { route: { manualTenths: 80 } });
+    app.fakes.network.setConnected(true);
+
+    await openLeg(getLeg());
+
+    expect(await screen.findAllByRole("radio", { name: /via/ })).toHaveLength(3);
     expect(screen.getByText("8.0 mi · Manual")).toBeOnTheScreen();
   });
 
