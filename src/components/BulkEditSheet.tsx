@@ -4,17 +4,24 @@ import { View } from "react-native";
 import { getYear } from "../domain/dates";
 import type { EditImpact } from "../domain/edits/bulkEdits";
 import { formatCount, formatDollarChange, formatMonth } from "../domain/format";
+import { sumBy } from "../domain/money";
 import { useToday } from "../store/ledgerHooks";
 import { useServices } from "../store/ServicesContext";
 import { Banner, CheckboxRow, ConfirmSheet, showToast, Text } from "./ui";
 import type { BulkEditOffer } from "./useBulkEditOffer";
 import { useSaveAction } from "./useSaveAction";
 
-function formatImpact({ dayCount, retaggedLegCount, reroutedLegCount }: EditImpact): string {
+function formatImpact({
+  dayCount,
+  retaggedLegCount,
+  reroutedLegCount,
+  isEstimate,
+}: EditImpact): string {
   return [
     formatCount(dayCount, "day"),
     retaggedLegCount > 0 && `${formatCount(retaggedLegCount, "leg")} retagged`,
     reroutedLegCount > 0 && `${formatCount(reroutedLegCount, "leg")} to route again`,
+    isEstimate && "Estimate",
   ]
     .filter(Boolean)
     .join(" · ");
@@ -23,7 +30,7 @@ function formatImpact({ dayCount, retaggedLegCount, reroutedLegCount }: EditImpa
 /** The change in dollars is unknown until the rerouted legs have their miles. */
 function formatChange(impacts: EditImpact[]): string | undefined {
   if (impacts.some((impact) => impact.reroutedLegCount > 0)) return undefined;
-  return formatDollarChange(impacts.reduce((sum, impact) => sum + impact.changeCents, 0));
+  return formatDollarChange(sumBy(impacts, (impact) => impact.changeCents));
 }
 
 /** Lists each year that an edit would change. Only the current year starts selected. */
@@ -38,7 +45,7 @@ function OpenBulkEditSheet({ edit, title, message, preview, onClose }: BulkEditO
   const [selectedYears, setSelectedYears] = useState([currentYear]);
   const [isApplying, setIsApplying] = useState(false);
   const selectedImpacts = preview.years.filter(({ year }) => selectedYears.includes(year));
-  const dayCount = selectedImpacts.reduce((sum, impact) => sum + impact.dayCount, 0);
+  const dayCount = sumBy(selectedImpacts, (impact) => impact.dayCount);
   const totalChange = formatChange(selectedImpacts);
 
   function toggleYear(year: number) {
@@ -91,7 +98,10 @@ function OpenBulkEditSheet({ edit, title, message, preview, onClose }: BulkEditO
         </Text>
       ) : (
         <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text tone="secondary">Change in deduction</Text>
+          <Text tone="secondary">
+            {selectedImpacts.some((impact) => impact.isEstimate) ? "Estimated change" : "Change"} in
+            deduction
+          </Text>
           <Text variant="figure">{totalChange}</Text>
         </View>
       )}

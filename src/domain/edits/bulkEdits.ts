@@ -89,10 +89,18 @@ export interface EditImpact {
   /** Legs that would need a new route. `changeCents` counts them as 0 miles. */
   reroutedLegCount: number;
   changeCents: number;
+  /** A changed day would have an estimated rate. */
+  isEstimate: boolean;
 }
 
 export function measureImpact(daysBefore: Day[], daysAfter: Day[]): EditImpact {
-  const impact = { dayCount: 0, retaggedLegCount: 0, reroutedLegCount: 0, changeCents: 0 };
+  const impact = {
+    dayCount: 0,
+    retaggedLegCount: 0,
+    reroutedLegCount: 0,
+    changeCents: 0,
+    isEstimate: false,
+  };
   daysBefore.forEach((before, dayIndex) => {
     const after = daysAfter[dayIndex] ?? before;
     const isChanged =
@@ -102,6 +110,7 @@ export function measureImpact(daysBefore: Day[], daysAfter: Day[]): EditImpact {
       after.legs.some((leg, index) => leg.details !== before.legs[index]?.details);
     if (!isChanged) return;
     impact.dayCount += 1;
+    impact.isEstimate ||= after.rateSource === "estimate";
     impact.retaggedLegCount += after.legs.filter(
       (leg, index) => leg.tag !== before.legs[index]?.tag,
     ).length;

@@ -33,6 +33,16 @@ describe("applying a rate", () => {
     ]);
   });
 
+  test("the preview marks a year whose IRS rate is not confirmed as an estimate", async () => {
+    await createDayFixture(services, { date: "2027-01-04" }).addStops("A", "B");
+    await createDayFixture(services, { date: "2026-03-02" }).addStops("A", "B");
+    await services.rates.setCustomRate(null);
+    expect((await services.bulkEdits.preview(createRateEdit())).years).toMatchObject([
+      { year: 2027, isEstimate: true },
+      { year: 2026, isEstimate: false },
+    ]);
+  });
+
   test("changes only the selected years", async () => {
     await services.bulkEdits.apply(createRateEdit(), [2026]);
     expect([day.getDay().deductionCents, lastYearDay.getDay().deductionCents]).toEqual([500, 700]);
