@@ -28,6 +28,7 @@ export function useSubscriptionGate(): (feature: PaidFeature, action: () => unkn
         action();
         return;
       }
+      subscription.evaluateEntitlement();
       gateStore.setState({ gatedAction: { feature, action } });
       router.navigate("/subscription");
     },

@@ -92,6 +92,17 @@ describe("a locked action", () => {
     expect(await screen.findByLabelText("Plate note")).toBeOnTheScreen();
   });
 
+  test("waits for a purchase when the subscription expired while the app was open", async () => {
+    const { fakes } = await renderApp({ scenario: "empty-subscriber", initialUrl: "/vehicles" });
+    await screen.findByText(/Each vehicle has its own log/);
+    fakes.clock.setTime("2028-01-01T09:00:00-06:00");
+
+    await pressButton("Add a vehicle");
+
+    await screen.findByText("$39.99 a year");
+    expect(screen.queryByLabelText("Plate note")).toBeNull();
+  });
+
   test("is discarded when Subscription is closed", async () => {
     const { fakes, getPathname } = await requestVehicle();
     await pressButton("Close");

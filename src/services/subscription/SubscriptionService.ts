@@ -82,12 +82,14 @@ export class SubscriptionService {
   async refresh(): Promise<void> {
     const requestNumber = ++this.requestCount;
     const result = await this.dependencies.billing.getEntitlement();
-    if (result.status === "unreachable") {
-      this.setEntitlement(this.store.getState().entitlement);
-      return;
-    }
+    if (result.status === "unreachable") return this.evaluateEntitlement();
     const entitlement = result.status === "ok" ? result.entitlement : FREE_ENTITLEMENT;
     await this.saveEntitlement(entitlement, requestNumber);
+  }
+
+  /** Publishes the tier at the current time, since a period can end while the app stays open. */
+  evaluateEntitlement(): void {
+    this.setEntitlement(this.store.getState().entitlement);
   }
 
   getAllowances(): Allowances {
