@@ -14,7 +14,10 @@ function splitWords(text: string): string[] {
 }
 
 /** Keeps the locations whose name or address has a word starting with each word of `text`. */
-export function filterLocations(locations: StopLocation[], text: string): StopLocation[] {
+export function filterLocations<T extends Pick<StopLocation, "label" | "address">>(
+  locations: T[],
+  text: string,
+): T[] {
   const prefixes = splitWords(text);
   return locations.filter(({ label, address }) => {
     const words = splitWords(`${label} ${address}`);

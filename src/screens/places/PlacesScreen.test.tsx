@@ -52,3 +52,13 @@ test("filters places by address, ignoring case", async () => {
   await waitFor(() => expect(screen.queryAllByText("Sign shop").length).toBe(0));
   expect(screen.getByText("Office")).toBeOnTheScreen();
 });
+
+test("finds a place without its accents and apostrophe", async () => {
+  const { services } = await renderApp({ scenario: "empty-subscriber", initialUrl: "/places" });
+  await services.places.add({ name: "Peña’s", address: "1 Elm St", lat: 1, lon: 0 });
+
+  await typeText("Search places", "penas");
+
+  await waitFor(() => expect(screen.queryAllByText("Sign shop").length).toBe(0));
+  expect(screen.getByText("Peña’s")).toBeOnTheScreen();
+});

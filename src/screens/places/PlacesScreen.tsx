@@ -7,6 +7,7 @@ import { FlatList, View } from "react-native";
 
 import { Banner, Button, EmptyState, Screen, Text, TextField } from "../../components/ui";
 import { formatCount } from "../../domain/format";
+import { filterLocations } from "../../domain/locationSearch";
 import type { Place } from "../../domain/profile";
 import { useProfile } from "../../store/ledgerHooks";
 import { useServices } from "../../store/ServicesContext";
@@ -25,11 +26,10 @@ export function PlacesScreen() {
   const { isSubscriber, maxPlaceCount } = useAllowances();
   const runWhenSubscribed = useSubscriptionGate();
   const [query, setQuery] = useState("");
-  const matchingPlaces = places
-    .filter((place) =>
-      `${place.name} ${place.address}`.toLowerCase().includes(query.trim().toLowerCase()),
-    )
-    .sort(comparePlaces);
+  const matchingPlaces = filterLocations(
+    places.map((place) => ({ ...place, label: place.name })),
+    query,
+  ).sort(comparePlaces);
   const isOverLimit = places.length > maxPlaceCount;
 
   function addPlace() {
@@ -94,7 +94,7 @@ export function PlacesScreen() {
               icon={Search}
               tone="secondary"
               title="No place matches"
-              message="Try part of its name or street."
+              message="Try a word from its name or street."
             />
           )
         }

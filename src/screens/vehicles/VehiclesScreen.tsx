@@ -54,7 +54,7 @@ export function VehiclesScreen() {
     >
       <Text tone="secondary" className="pb-1">
         {allowances.isSubscriber
-          ? "Each vehicle has its own log. Today opens on the default one."
+          ? "Each vehicle has its own log. Each day starts on the default one."
           : "The free plan covers one vehicle. A subscription covers them all."}
       </Text>
       {isOverLimit && (
