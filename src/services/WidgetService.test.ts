@@ -88,11 +88,11 @@ test("keeps its values through a launch that cannot read storage", async () => {
   expect(fakes.widget.getValues().businessMiles).toBe("6.2");
 });
 
-test("clearDeviceState shows zeros", async () => {
+test("shows zeros after Delete all data", async () => {
   const { fakes, services } = await createDevice();
   await addLeg(services);
 
-  await services.widget.clearDeviceState();
+  await services.erase.deleteAllData();
 
   expect(fakes.widget.getValues()).toEqual(ZERO_VALUES);
 });

@@ -38,6 +38,13 @@ test("lines 44a, 44b and 44c sum to the odometer total", async () => {
   expect(report.businessTenths + commutingTenths + otherTenths).toBe(158400);
 });
 
+test("a personal leg that is no commute counts on line 44c, not 44b", async () => {
+  const year = await setUpYear();
+  const day = await year.addDay("2026-07-01", [100, 10]);
+  await year.services.legs.edit(day.getLeg(1), { tag: "personal" });
+  expect(await year.loadSummary()).toMatchObject({ commutingTenths: 0, otherTenths: 100 });
+});
+
 test("line 9 adds the tolls of business legs only", async () => {
   const year = await setUpYear();
   const day = await year.addDay("2026-07-01", [100, 10]);

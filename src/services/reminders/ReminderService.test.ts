@@ -179,11 +179,11 @@ test.each([
   );
 });
 
-test("clearDeviceState removes the regions, the notifications and the stored presence", async () => {
+test("Delete all data removes the regions, the notifications and the stored presence", async () => {
   const { fakes, services } = await createDevice();
   await emitArrival(fakes);
 
-  await services.reminders.clearDeviceState();
+  await services.erase.deleteAllData();
 
   expect([fakes.geofencing.regions, getBodies(fakes)]).toEqual([[], []]);
   expect(fakes.storage.items.has("reminderPresences")).toBe(false);

@@ -54,6 +54,18 @@ describe("a failed attempt", () => {
   });
 });
 
+test("a report waits for an interrupted restore to finish", async () => {
+  const { api, delivery, services } = await createDueDevice();
+  await services.backup.setRestoring(true);
+  await delivery.sendDueReports();
+  expect([api.sentMails, getErrors(delivery)]).toEqual([[], ["syncIncomplete"]]);
+
+  await services.backup.setRestoring(false);
+  await delivery.sendDueReports();
+
+  expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
+});
+
 describe("the overdue notification", () => {
   test("appears after 24 hours in the queue without the app running", async () => {
     const { api, fakes } = await createDueDevice();

@@ -178,6 +178,10 @@ async function checkHistory(skews, isRequestLimitLow, events) {
     );
     assert.ok(!liveIds.has(deletion.id) || hasLaterEdit, `deleted stop ${deletion.id} returned`);
   }
+  const finalVersions = new Map(listStopRecords(first).map((stop) => [stop.id, stop]));
+  for (const { id, modifiedAt } of history.userVersions) {
+    assert.ok(finalVersions.get(id).modifiedAt >= modifiedAt, `stop ${id} lost a later edit`);
+  }
 }
 
 const eventArbitrary = fc.record({
