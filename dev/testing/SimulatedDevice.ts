@@ -161,12 +161,14 @@ export class SimulatedDevice {
     return this.services.backup.store.getState();
   }
 
-  async restoreBackup(text: string, { bringsBackDeleted = false } = {}): Promise<void> {
+  async restoreBackup(text: string, { undeletesRecords = false } = {}): Promise<void> {
     const state = await this.pickBackup(text);
     if (state.phase !== "previewing")
       throw new Error(`phase must be previewing, received ${state.phase}`);
-    const broughtBack = bringsBackDeleted ? state.preview.deletedSince : { stops: [], places: [] };
-    await this.services.backup.restore(state.preview, broughtBack);
+    const recordsToUndelete = undeletesRecords
+      ? state.preview.deletedSince
+      : { stops: [], places: [] };
+    await this.services.backup.restore(state.preview, recordsToUndelete);
   }
 }
 

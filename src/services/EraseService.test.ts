@@ -77,9 +77,9 @@ test("following an erasure on this device alone spares the new log", async () =>
 
 test("erases only the account that held the log, whenever that signs in", async () => {
   const [device] = await createSyncedDevices();
-  const stranger = await new SimulatedDevice("stranger", device.cloud).onboard("Other car");
-  stranger.fakes.sync.signIn("account-2");
-  await stranger.synchronize();
+  const otherDevice = await new SimulatedDevice("other", device.cloud).onboard("Other car");
+  otherDevice.fakes.sync.signIn("account-2");
+  await otherDevice.synchronize();
   await deleteOffline(device);
 
   device.fakes.sync.signIn("account-2");

@@ -172,7 +172,7 @@ const RESUMABLE_ACTIONS = {
     }),
     run: synchronizeOrReject,
     // The profile arrives last, and the app shows the restore's progress until then.
-    holdsBackVehicles: true,
+    defersVehicles: true,
   },
   "a restore from a backup file": {
     prepare: async (_, { device }) => ({
@@ -187,7 +187,7 @@ const RESUMABLE_ACTIONS = {
       await stops.delete(stop);
       return { text };
     },
-    run: (_, { device, text }) => device.restoreBackup(text, { bringsBackDeleted: true }),
+    run: (_, { device, text }) => device.restoreBackup(text, { undeletesRecords: true }),
   },
   "merging two vehicles": {
     async prepare(_, { device: previous }) {
@@ -266,7 +266,7 @@ test.each(Object.entries(RESUMABLE_ACTIONS))(
   "%s leaves a valid log and can be finished, whichever write fails",
   (_, action) =>
     forEachFailure(action, async ({ context, device, after }, expected) => {
-      if (!action.holdsBackVehicles)
+      if (!action.defersVehicles)
         expect(after.days.filter((day) => day.vehicleName === undefined)).toEqual([]);
       await action.run(device.services, context);
       expect(await describeLog(device)).toEqual(expected);

@@ -21,7 +21,7 @@ export interface Backup {
 }
 
 export type BackupProblem = "damaged" | "foreign" | "newerVersion" | "tooLarge" | "truncated";
-export type BackupReadResult = { status: "ready"; backup: Backup } | { status: BackupProblem };
+type BackupReadResult = { status: "ready"; backup: Backup } | { status: BackupProblem };
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), schemaVersion: z.int() });
 const contentSchema = z.object({

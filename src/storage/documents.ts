@@ -21,7 +21,7 @@ import type { KeyValueStorage } from "../platform/keyValueStorage";
 export const SCHEMA_VERSION = 1;
 
 export const LEDGER_KEY_PREFIX = "ledger/";
-export const MONTH_KEY_PREFIX = `${LEDGER_KEY_PREFIX}month/`;
+const MONTH_KEY_PREFIX = `${LEDGER_KEY_PREFIX}month/`;
 export const GEOMETRY_KEY_PREFIX = `${LEDGER_KEY_PREFIX}geometry/`;
 
 /** Where a document is stored and what it holds. */

@@ -25,7 +25,7 @@ declare const {
 }: typeof Modifiers;
 
 /** WidgetKit renders its placeholder with no props. */
-export interface TodayWidgetProps {
+interface TodayWidgetProps {
   values?: WidgetValues;
   themeColors?: Record<ColorScheme, ThemeColors>;
   url?: string;

@@ -6,7 +6,7 @@ import { ApiError } from "../ApiError";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export interface RecipientQuota {
+interface RecipientQuota {
   /** Counts one mail for each recipient, or for none and rejects with a 429 `ApiError`. */
   consume(recipients: string[]): Promise<void>;
   refund(recipients: string[]): Promise<void>;

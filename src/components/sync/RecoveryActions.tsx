@@ -58,7 +58,7 @@ export function RecoveryActions() {
         isDestructive
         onConfirm={() => {
           setIsConfirming(false);
-          void runSaveAction(() => recovery.setAsideDamaged());
+          void runSaveAction(() => recovery.resetDamagedDocuments());
         }}
       />
     </View>

@@ -45,8 +45,10 @@ function VehicleChoice({ source, targets }: VehicleChoiceProps) {
   const runSaveAction = useSaveAction();
   const [isSaving, setIsSaving] = useState(false);
   const [targetId, setTargetId] = useState(() => {
-    const namesake = targets.find(({ name }) => name.toLowerCase() === source.name.toLowerCase());
-    return (namesake ?? targets[0])?.id ?? null;
+    const sameNameTarget = targets.find(
+      ({ name }) => name.toLowerCase() === source.name.toLowerCase(),
+    );
+    return (sameNameTarget ?? targets[0])?.id ?? null;
   });
 
   async function saveAnswer() {

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { MINUTE_MS } from "../dates";
 
-export const MIN_REMINDER_INTERVAL_MS = 30 * MINUTE_MS;
+const MIN_REMINDER_INTERVAL_MS = 30 * MINUTE_MS;
 
 /** What the device knows about its position relative to one place. */
 export const presenceSchema = z.object({

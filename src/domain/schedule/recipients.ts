@@ -18,7 +18,7 @@ export function parseRecipient(text: string): ParseResult<string> {
     : { ok: false, message: "Enter an address like name@example.com." };
 }
 
-export type RecipientsResult =
+type RecipientsResult =
   | { ok: true; recipients: string[] }
   /** One message per field, null where the field is valid. */
   | { ok: false; messages: (string | null)[] };

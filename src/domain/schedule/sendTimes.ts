@@ -2,18 +2,18 @@ import { getLocalTime, getTimestampAt, shiftDate, type TimeZone } from "../dates
 import { getPeriod, type Period, type PeriodUnit } from "../periods";
 import type { ReportSchedule, SentPeriod } from "../records/profile";
 
-export type ScheduleTiming = Pick<
+type ScheduleTiming = Pick<
   ReportSchedule,
   "frequency" | "weekday" | "dayOfMonth" | "hour" | "enabledAt"
 >;
 export type LastSend = Pick<SentPeriod, "lastSentPeriodEnd" | "lastSentAt">;
 
-export interface ScheduledSend {
+interface ScheduledSend {
   period: Period;
   sendAt: number;
 }
 
-export const PERIOD_UNITS: Record<ReportSchedule["frequency"], PeriodUnit> = {
+const PERIOD_UNITS: Record<ReportSchedule["frequency"], PeriodUnit> = {
   weekly: "week",
   monthly: "month",
   yearly: "year",

@@ -103,7 +103,7 @@ export function formatPercent(fraction: number): string {
   return `${(Math.round(fraction * 1000) / 10).toFixed(1)}%`;
 }
 
-export interface ScheduleCLine {
+interface ScheduleCLine {
   lineNumber: "9" | "43" | "44a" | "44b" | "44c";
   label: string;
   detail?: string;

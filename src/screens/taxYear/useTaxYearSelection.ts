@@ -6,8 +6,6 @@ import { findDefaultVehicle } from "../../domain/profile";
 import { getEarliestDate } from "../../domain/rates";
 import { useLedger, useProfile, useToday } from "../../store/ledgerHooks";
 
-export type TaxYearSelection = ReturnType<typeof useTaxYearSelection>;
-
 /** Starts from the route's `year` and `vehicleId`, or else the current year and the default vehicle. */
 export function useTaxYearSelection() {
   const params = useLocalSearchParams<{ year?: string; vehicleId?: string }>();

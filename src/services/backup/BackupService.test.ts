@@ -81,7 +81,7 @@ test("brings a deleted stop back, with its miles, as an edit that other devices 
   await other.services.stops.delete((await other.listDays())[0].stops[1]);
   await synchronizeAll(other, device);
 
-  await device.restoreBackup(text, { bringsBackDeleted: true });
+  await device.restoreBackup(text, { undeletesRecords: true });
   await synchronizeAll(device, other);
 
   expect(await other.listDays()).toMatchObject([{ businessTenths: 124 }]);

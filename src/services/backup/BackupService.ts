@@ -16,11 +16,11 @@ import { PROFILE_DOCUMENT, type DocumentRecords } from "../../storage/documents"
 import type { Ledger } from "../ledger/Ledger";
 import { getStops, mergeDocument } from "../sync/mergeDocument";
 import type { RecoveryService } from "../sync/RecoveryService";
-import { reviveVehicles } from "../sync/reviveVehicles";
+import { undeleteUsedVehicles } from "../sync/undeleteUsedVehicles";
 import type { SyncService } from "../sync/SyncService";
 import { previewBackup, type BackupPreview, type DeletedRecords } from "./previewBackup";
 
-export type RestoreState =
+type RestoreState =
   | { phase: "idle" }
   | { phase: "refused"; fileName: string; problem: BackupProblem }
   /** `fraction` is null until the restore runs. */
@@ -85,8 +85,8 @@ export class BackupService {
     this.store.setState({ phase: "idle" }, true);
   }
 
-  /** Merges the backup and undeletes `broughtBack`. Running it again finishes an interrupted restore. */
-  async restore(preview: BackupPreview, broughtBack: DeletedRecords): Promise<void> {
+  /** Merges the backup and undeletes `recordsToUndelete`. Running it again finishes an interrupted restore. */
+  async restore(preview: BackupPreview, recordsToUndelete: DeletedRecords): Promise<void> {
     const { ledger, sync } = this.dependencies;
     const setFraction = (fraction: number | null) =>
       this.store.setState({ phase: "previewing", preview, fraction }, true);
@@ -94,8 +94,8 @@ export class BackupService {
       setFraction(0);
       await this.setRestoring(true);
       await this.mergeBackup(preview.backup, setFraction);
-      await this.undeleteRecords(broughtBack);
-      await reviveVehicles(ledger, new Set([PROFILE_DOCUMENT.key]));
+      await this.undeleteRecords(recordsToUndelete);
+      await undeleteUsedVehicles(ledger, new Set([PROFILE_DOCUMENT.key]));
       await this.setRestoring(false);
     } catch (error) {
       setFraction(null);
@@ -126,7 +126,8 @@ export class BackupService {
     for (const [index, document] of steps.entries()) {
       await this.dependencies.ledger.runExclusive(async () => {
         await this.dependencies.recovery.replaceIfDamaged(document);
-        if (isProfile(document)) await this.askAboutVehicles(document.records as ProfileRecords);
+        if (isProfile(document))
+          await this.storeVehicleQuestion(document.records as ProfileRecords);
         const backedUpIds = new Set(getStops(document.records).map(({ id }) => id));
         await mergeDocument(this.dependencies.ledger, document, {
           source: "backup",
@@ -139,7 +140,7 @@ export class BackupService {
   }
 
   /** The vehicle that other devices may know is the one that survives a merge. */
-  private async askAboutVehicles(backedUp: ProfileRecords): Promise<void> {
+  private async storeVehicleQuestion(backedUp: ProfileRecords): Promise<void> {
     const { ledger, sync } = this.dependencies;
     const local = (await ledger.repository.readForWrite(PROFILE_DOCUMENT)).records;
     const vehicleQuestion = (await sync.state.get()).link

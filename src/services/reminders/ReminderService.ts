@@ -31,7 +31,7 @@ const NOTIFICATION_ID_PREFIX = "arrival/";
 
 export type MissingPermission = "location" | "preciseLocation" | "notifications";
 
-export interface ReminderState {
+interface ReminderState {
   /** What keeps reminders from working on this device, as of the last foreground or prompt. */
   missingPermission: MissingPermission | null;
   /** The user refused `missingPermission` since launch, so only the system settings can grant it. */

@@ -12,7 +12,7 @@ import type { LegResolver } from "../LegResolver";
 
 const PAYLOAD_TOO_LARGE = 413;
 
-export type SendResult = { ok: true; csvHash: string } | { ok: false; error: DeliveryError };
+type SendResult = { ok: true; csvHash: string } | { ok: false; error: DeliveryError };
 
 interface Dependencies {
   api: ApiClient;
@@ -41,8 +41,10 @@ export class ReportSender {
     }
     if (report.missingMonths.length > 0) {
       const { months } = ledger.store.getState();
-      const canPass = report.missingMonths.every((month) => months[month]?.status === "unreadable");
-      return { ok: false, error: canPass ? "unreadableLog" : "damagedLog" };
+      const isTemporary = report.missingMonths.every(
+        (month) => months[month]?.status === "unreadable",
+      );
+      return { ok: false, error: isTemporary ? "unreadableLog" : "damagedLog" };
     }
 
     const csv = this.buildReportCsv(report);

@@ -112,7 +112,7 @@ export class ChangeDownloader {
       return;
     }
     if (key === PROFILE_DOCUMENT.key)
-      await this.askAboutVehicles(document.records as ProfileRecords);
+      await this.storeVehicleQuestion(document.records as ProfileRecords);
 
     const uploadedRevision = Math.max(0, getUploadedRevision(this.initialLink, key));
     const isChanged = await mergeDocument(ledger, document, {
@@ -124,7 +124,7 @@ export class ChangeDownloader {
   }
 
   /** The question is stored before the merge, after which the two logs cannot be told apart. */
-  private async askAboutVehicles(incoming: ProfileRecords): Promise<void> {
+  private async storeVehicleQuestion(incoming: ProfileRecords): Promise<void> {
     const { ledger, state } = this.run;
     if (getUploadedRevision(await this.run.getLink(), PROFILE_DOCUMENT.key) !== NOTHING_UPLOADED)
       return;

@@ -94,10 +94,10 @@ test("a month of a newer version receives what it missed once it can be read", a
   expect(await device.listChains()).toEqual(["A B C", "F"]);
 });
 
-test("a damaged profile that is set aside keeps its days, and sync restores the vehicle", async () => {
+test("a damaged profile that is reset keeps its days, and sync restores the vehicle", async () => {
   const [device] = await damageDocument("ledger/profile");
   device.fakes.network.setConnected(false);
-  await device.services.recovery.setAsideDamaged();
+  await device.services.recovery.resetDamagedDocuments();
   expect(device.profile.vehicles).toMatchObject([{ name: "Vehicle 1" }]);
 
   device.fakes.network.setConnected(true);

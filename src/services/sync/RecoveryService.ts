@@ -12,7 +12,7 @@ import {
 } from "../../storage/documents";
 import type { Ledger } from "../ledger/Ledger";
 import { decodeEntries, getDocumentKey, groupByDocument } from "./cloudRecords";
-import { reviveVehicles } from "./reviveVehicles";
+import { undeleteUsedVehicles } from "./undeleteUsedVehicles";
 import type { SyncService } from "./SyncService";
 
 interface UnusableDocument {
@@ -84,14 +84,14 @@ export class RecoveryService {
     }
     if (documents.length > 0) {
       await this.ledger.load();
-      await reviveVehicles(this.ledger, new Set(damagedKeys));
+      await undeleteUsedVehicles(this.ledger, new Set(damagedKeys));
       void this.sync.synchronize();
     }
     return documents.length;
   }
 
   /** Replaces each damaged document with an empty one. A profile gets a vehicle for each that has days. */
-  async setAsideDamaged(): Promise<void> {
+  async resetDamagedDocuments(): Promise<void> {
     const { ledger } = this;
     const { days } = await ledger.loadMonths(await ledger.listMonths());
     const vehicles = [...new Set(days.map((day) => day.vehicleId))].map(createPlaceholderVehicle);

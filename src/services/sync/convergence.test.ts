@@ -196,7 +196,7 @@ const eventArbitrary = fc.record({
 });
 
 test(
-  `three devices converge without losing or reviving a stop in ${HISTORY_COUNT} histories`,
+  `three devices converge without losing or undeleting a stop in ${HISTORY_COUNT} histories`,
   () =>
     fc.assert(
       fc.asyncProperty(

@@ -3,7 +3,7 @@ import { PROFILE_DOCUMENT } from "../../storage/documents";
 import { ChangeDownloader } from "./ChangeDownloader";
 import { ChangeUploader } from "./ChangeUploader";
 import { completeErasures, linkLog } from "./linkLog";
-import { reviveVehicles } from "./reviveVehicles";
+import { undeleteUsedVehicles } from "./undeleteUsedVehicles";
 import type { SyncRun } from "./SyncRun";
 import type { SyncStatus } from "./syncStatus";
 
@@ -28,7 +28,7 @@ export async function executeRun(
   // No other device should see a vehicle that is about to be merged.
   if (isAnswerable((await state.get()).vehicleQuestion, vehicles))
     return { phase: "awaitingVehicles" };
-  await reviveVehicles(ledger, downloader.changedKeys);
+  await undeleteUsedVehicles(ledger, downloader.changedKeys);
 
   const uploader = new ChangeUploader(run, downloader);
   await uploader.uploadChanges();

@@ -12,7 +12,7 @@ const LOG_MARKER_KEY = "log";
 const logMarkerSchema = z.object({ logId: z.string(), createdAt: z.number() });
 type LogMarker = z.infer<typeof logMarkerSchema>;
 
-export async function fetchLogMarker(sync: Sync): Promise<LogMarker | null> {
+async function fetchLogMarker(sync: Sync): Promise<LogMarker | null> {
   try {
     const [record] = await sync.fetchRecords([LOG_MARKER_KEY]);
     return record ? logMarkerSchema.parse(JSON.parse(record.payload)) : null;

@@ -82,7 +82,7 @@ test("prefers typed miles to a later proposal", async () => {
   expect((await getDay(second)).businessTenths).toBe(99);
 });
 
-test("does not revive a stop that was deleted on a slow clock and geocoded elsewhere", async () => {
+test("does not undelete a stop that was deleted on a slow clock and geocoded elsewhere", async () => {
   const [first, second] = await createSyncedDevices(["A", "B"]);
   const [, stop] = (await getDay(first)).stops;
   first.fakes.clock.advanceMinutes(-60);

@@ -2,10 +2,13 @@ import { findMonthOfKey, PROFILE_DOCUMENT } from "../../storage/documents";
 import type { Ledger } from "../ledger/Ledger";
 
 /**
- * Brings back a vehicle that one device merged away while another logged days for it, so that no
+ * Undeletes a vehicle that one device deleted in a merge while another logged days for it, so that no
  * day is left without its vehicle. `changedKeys` are the documents that a merge has changed.
  */
-export async function reviveVehicles(ledger: Ledger, changedKeys: Set<string>): Promise<void> {
+export async function undeleteUsedVehicles(
+  ledger: Ledger,
+  changedKeys: Set<string>,
+): Promise<void> {
   const { records } = await ledger.repository.readForWrite(PROFILE_DOCUMENT);
   if (!records.vehicles.some((vehicle) => vehicle.isDeleted)) return;
   const months = changedKeys.has(PROFILE_DOCUMENT.key)
