@@ -1,11 +1,9 @@
 import type { IrsRateTable } from "../../../contract/irsRates";
-import { getYear } from "../dates";
 import type { Day, Month } from "../day";
 import { createLocationFromPlace, getLocationKey, isAtPlace } from "../location";
-import { getHomeOfficeAnswer } from "../profile";
 import { getRate } from "../rates";
 import type { PlaceRecord } from "../records/profile";
-import { isCommuteEndpoint } from "./commuting";
+import { isCommuteEndpoint, isLoggedCommuteEndpoint } from "./commuting";
 import type { MonthEdit } from "./context";
 import { getDetailsOfStop } from "./legDetails";
 import { createDayRecord } from "./stopEdits";
@@ -39,11 +37,10 @@ export function createIrsRateEdit(
 export function createCommutingEdit(unmarkedHome?: PlaceRecord): MonthEdit {
   return (month, { profile }) => ({
     stops: listStops(month).flatMap((stop) => {
-      const isCleared =
-        getHomeOfficeAnswer(profile, getYear(stop.date)) === true ||
-        (unmarkedHome !== undefined && isAtPlace(stop, unmarkedHome));
       const expected =
-        isCommuteEndpoint(stop, stop.date, profile) || (stop.isCommuteEndpoint && !isCleared);
+        unmarkedHome && isAtPlace(stop, unmarkedHome)
+          ? isCommuteEndpoint(stop, stop.date, profile)
+          : isLoggedCommuteEndpoint(stop, stop.date, profile);
       return expected === stop.isCommuteEndpoint ? [] : [{ ...stop, isCommuteEndpoint: expected }];
     }),
   });

@@ -5,7 +5,7 @@ import { getLocationKey } from "../location";
 import { getRate, type Rate } from "../rates";
 import type { MonthChanges, Stop } from "../records/month";
 import { getArrivalAtMinute } from "./arrival";
-import { isCommuteEndpoint } from "./commuting";
+import { isLoggedCommuteEndpoint } from "./commuting";
 import { previewChanges, type EditContext } from "./context";
 import { getDetailsOfStop } from "./legDetails";
 import { createRouteRecord } from "./legEdits";
@@ -177,7 +177,7 @@ export function repeatDay(
         seq,
         isTimeApproximate: true,
         loggedAt: context.timestamp,
-        isCommuteEndpoint: isCommuteEndpoint(stop, date, context.profile),
+        isCommuteEndpoint: isLoggedCommuteEndpoint(stop, date, context.profile),
       };
     },
   });

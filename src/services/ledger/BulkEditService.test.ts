@@ -106,6 +106,23 @@ describe("commuting", () => {
     expect(getTags()).toEqual(["business", "personal"]);
   });
 
+  test("changing the first answer offers to retag the years before it", async () => {
+    await markHome(false);
+    await createDayFixture(services, { date: "2025-03-03" }).addStops("Home", "A");
+    await services.places.setHomeOfficeAnswer(2026, true);
+    expect((await services.bulkEdits.preview(createCommutingEdit())).years).toMatchObject([
+      { year: 2025, retaggedLegCount: 1 },
+    ]);
+  });
+
+  test("a repeated day keeps its commutes from an earlier home", async () => {
+    await markHome(false);
+    await day.addStops("Home", "A");
+    await services.places.setHome((await addPlace("New home")).id);
+    await services.days.repeat(day.getDay(), ["2026-03-02"]);
+    expect(createDayFixture(services, { date: "2026-03-02" }).getLeg(0).isCommute).toBe(true);
+  });
+
   test("after a move, the commutes from the earlier home stay", async () => {
     await markHome(false);
     await day.addStops("Home", "A");
