@@ -95,6 +95,17 @@ export function isAtPlace(location: StopLocation, place: PlaceRecord): boolean {
   return location.placeId === place.id || getLocationKey(location) === getLocationKey(place);
 }
 
+/** Prefers the place that `location` was made from, since several places can share an address. */
+export function findPlaceAt(
+  location: StopLocation,
+  places: PlaceRecord[],
+): PlaceRecord | undefined {
+  return (
+    places.find(({ id }) => id === location.placeId) ??
+    places.find((place) => isAtPlace(location, place))
+  );
+}
+
 /** The name and the address, without repeating a name that is only the street line. */
 export function formatLocation({
   label,

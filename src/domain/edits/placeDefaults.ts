@@ -1,11 +1,11 @@
 import type { Month } from "../day";
-import { isAtPlace, type StopLocation } from "../location";
+import { findPlaceAt, type StopLocation } from "../location";
 import type { Profile } from "../profile";
 import type { MonthChanges } from "../records/month";
 import { getDetailsOfStop } from "./legDetails";
 
 function getDefaultsAt(location: StopLocation | undefined, { places }: Profile) {
-  const place = location && places.find((candidate) => isAtPlace(location, candidate));
+  const place = location && findPlaceAt(location, places);
   return { tag: place?.defaultTag ?? "business", note: place?.defaultNote ?? "" };
 }
 

@@ -17,7 +17,7 @@ import { parseName } from "../../domain/inputs";
 import {
   createLocationFromPlace,
   createLocationFromText,
-  isAtPlace,
+  findPlaceAt,
   type StopLocation,
 } from "../../domain/location";
 import type { Place } from "../../domain/profile";
@@ -32,7 +32,7 @@ function listCandidates(search: AddressSearch, places: Place[]): StopLocation[] 
   switch (search.status) {
     case "found":
       return search.locations.map((location) => {
-        const place = places.find((candidate) => isAtPlace(location, candidate));
+        const place = findPlaceAt(location, places);
         return place ? createLocationFromPlace(place) : location;
       });
     case "slow":

@@ -3,10 +3,10 @@ import { createTestServices } from "../../../dev/testing/createTestServices";
 import { createCommutingEdit, createPlaceEdit, createRateEdit } from "../../domain/edits/bulkEdits";
 import { createLocationFromPlace } from "../../domain/location";
 
-let services, day;
+let services, fakes, day;
 
 beforeEach(async () => {
-  ({ services } = await createTestServices({ scenario: "empty" }));
+  ({ services, fakes } = await createTestServices({ scenario: "empty" }));
   day = createDayFixture(services);
 });
 
@@ -142,6 +142,17 @@ describe("a place", () => {
 
   test("gives its default tag and purpose to a leg that arrives there", () => {
     expect(day.getLeg(0)).toMatchObject({ tag: "personal", note: "Swim", isTagSetByHand: false });
+  });
+
+  test("does not give them to a leg to another place at the same address", async () => {
+    fakes.clock.advanceMinutes(1);
+    const clinic = await addPlace("Clinic", {
+      ...createTestLocation("Gym"),
+      defaultNote: "Sales call",
+    });
+    await day.addStops("B");
+    await services.stops.add({ ...day.key, location: createLocationFromPlace(clinic) });
+    expect(day.getLeg(2)).toMatchObject({ tag: "business", note: "Sales call" });
   });
 
   test("changes logged stops only when its edit is applied", async () => {
