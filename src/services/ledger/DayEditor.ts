@@ -21,7 +21,7 @@ export class DayEditor {
     });
   }
 
-  private assertEditable(profile: Profile, vehicleId: string): void {
+  assertEditable(profile: Profile, vehicleId: string): void {
     const vehicle = requireFound(
       profile.vehicles.find(({ id }) => id === vehicleId),
       `vehicle ${vehicleId}`,

@@ -122,6 +122,14 @@ describe("move", () => {
     });
   });
 
+  test("to a vehicle that a lapse has made read-only is refused", async () => {
+    fakes.billing.state = "lapsed";
+    await services.subscription.refresh();
+    await expect(services.days.move(source.getDay(), VAN_ID)).rejects.toMatchObject({
+      code: "readOnly",
+    });
+  });
+
   test("onto a day that has the same visits doubles no stop and keeps the tolls", async () => {
     await addStopsAt(target, [
       ["H", 8],

@@ -47,7 +47,10 @@ export class DayService {
   }
 
   async move(source: Day, vehicleId: string): Promise<void> {
-    await this.editor.update(source, createMoveEdit(source, vehicleId));
+    await this.editor.update(source, (month, context) => {
+      this.editor.assertEditable(context.profile, vehicleId);
+      return createMoveEdit(source, vehicleId)(month, context);
+    });
   }
 
   /** The user has checked a day that sync combined from two devices. */
