@@ -31,41 +31,22 @@ test("acceptance check 9: a month with 3 legs exports a header row and 3 data ro
 
   const [{ name, text }] = fakes.files.sharedFiles;
   expect(name).toBe("mileage-2026-12-01-to-2026-12-31.csv");
+  const createRow = (date, from, to) => [
+    date,
+    "Subaru Outback",
+    `${from}, Fairhaven, KS`,
+    `${to}, Fairhaven, KS`,
+    "6.2",
+    "business",
+    "",
+    "0.76",
+    "4.71",
+  ];
   expect(parse(text).data).toEqual([
     ["date", "vehicle", "from", "to", "miles", "tag", "note", "rate", "deduction"],
-    [
-      "2026-12-01",
-      "Subaru Outback",
-      "A, Fairhaven, KS",
-      "B, Fairhaven, KS",
-      "6.2",
-      "business",
-      "",
-      "0.76",
-      "4.71",
-    ],
-    [
-      "2026-12-01",
-      "Subaru Outback",
-      "B, Fairhaven, KS",
-      "C, Fairhaven, KS",
-      "6.2",
-      "business",
-      "",
-      "0.76",
-      "4.71",
-    ],
-    [
-      "2026-12-02",
-      "Subaru Outback",
-      "A, Fairhaven, KS",
-      "B, Fairhaven, KS",
-      "6.2",
-      "business",
-      "",
-      "0.76",
-      "4.71",
-    ],
+    createRow("2026-12-01", "A", "B"),
+    createRow("2026-12-01", "B", "C"),
+    createRow("2026-12-02", "A", "B"),
   ]);
 });
 
