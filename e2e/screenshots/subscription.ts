@@ -39,7 +39,7 @@ export const states: ScreenState[] = [
   {
     name: "subscription-cancelled",
     ...subscription,
-    prepare: (page) => startTrial(page, "cancelled", "Purchase cancelled"),
+    prepare: (page) => startTrial(page, "cancelled", "Purchase canceled"),
   },
   {
     name: "subscription-unreachable",

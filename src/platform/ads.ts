@@ -12,7 +12,7 @@ export interface Ads {
 
 const SUBSCRIPTION_ADS: Record<AdPlacement, Ad> = {
   today: { headline: "Never forget a stop", body: "Get a reminder when you arrive" },
-  reports: { headline: "Send this to your accountant", body: "Get CSV, PDF and e-mailed reports" },
+  reports: { headline: "Send this to your accountant", body: "Get CSV, PDF and emailed reports" },
 };
 
 /** Advertises the app's own subscription, with no request and no tracking. */

@@ -1,7 +1,7 @@
 import { useImperativeHandle, type ReactNode, type Ref } from "react";
 import { ScrollView, View } from "react-native";
 
-import { FocusedFieldContext, useFocusedFieldScrolling } from "./useFocusedFieldScrolling";
+import { ScrollControllerContext, useScrollController } from "./useScrollController";
 
 interface FormScrollViewProps {
   ref?: Ref<ScrollView | null>;
@@ -17,8 +17,8 @@ export function FormScrollView({
   contentClassName,
   children,
 }: FormScrollViewProps) {
-  const { scrollViewRef, contentRef, scrollHandlers, scrollToField } =
-    useFocusedFieldScrolling<ScrollView>();
+  const { scrollViewRef, contentRef, scrollHandlers, controller } =
+    useScrollController<ScrollView>();
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current, [
     scrollViewRef,
   ]);
@@ -33,7 +33,7 @@ export function FormScrollView({
       {...scrollHandlers}
     >
       <View ref={contentRef} collapsable={false} className={contentClassName}>
-        <FocusedFieldContext value={scrollToField}>{children}</FocusedFieldContext>
+        <ScrollControllerContext value={controller}>{children}</ScrollControllerContext>
       </View>
     </ScrollView>
   );

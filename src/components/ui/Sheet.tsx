@@ -18,7 +18,7 @@ import { useThemeColors } from "../../theme/useThemeColors";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { registerOpenSheet } from "./toastStore";
-import { FocusedFieldContext, useFocusedFieldScrolling } from "./useFocusedFieldScrolling";
+import { ScrollControllerContext, useScrollController } from "./useScrollController";
 
 const PAN_THRESHOLD = 12;
 
@@ -72,8 +72,8 @@ function SheetSurface({
   children,
 }: Omit<SheetProps, "isOpen">) {
   const insets = useSafeAreaInsets();
-  const { scrollViewRef, contentRef, scrollHandlers, scrollToField } =
-    useFocusedFieldScrolling<BottomSheetScrollViewMethods>();
+  const { scrollViewRef, contentRef, scrollHandlers, controller } =
+    useScrollController<BottomSheetScrollViewMethods>();
   return (
     <BottomSheet
       accessible={false}
@@ -112,7 +112,7 @@ function SheetSurface({
           </View>
           {!!message && <Text tone="secondary">{message}</Text>}
           <IsInsideSheetContext value>
-            <FocusedFieldContext value={scrollToField}>{children}</FocusedFieldContext>
+            <ScrollControllerContext value={controller}>{children}</ScrollControllerContext>
           </IsInsideSheetContext>
         </View>
       </BottomSheetScrollView>

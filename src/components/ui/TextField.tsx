@@ -1,6 +1,6 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
-import { useContext, useEffect, useRef, useState, type ReactNode } from "react";
+import { useContext, useEffect, useRef, useState, type ReactNode, type Ref } from "react";
 import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { MAX_FONT_SCALE, typeRamp } from "../../theme/metrics";
@@ -10,7 +10,7 @@ import { mergeClassNames } from "./mergeClassNames";
 import { IsInsideSheetContext } from "./Sheet";
 import { SheetTextInput } from "./SheetTextInput";
 import { Text } from "./Text";
-import { FocusedFieldContext } from "./useFocusedFieldScrolling";
+import { ScrollControllerContext } from "./useScrollController";
 
 const fieldVariants = cva(
   "min-h-[50px] flex-row items-center gap-2.5 rounded-control border bg-card px-3.5",
@@ -22,6 +22,7 @@ const fieldVariants = cva(
 );
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
+  ref?: Ref<TextInput>;
   /** Shown above the field, and its accessible name. */
   label: string;
   isLabelHidden?: boolean;
@@ -65,7 +66,7 @@ export function TextField({
   }, [error]);
 
   const containerRef = useRef<View>(null);
-  const setFocusedField = useContext(FocusedFieldContext);
+  const { setFocusedField } = useContext(ScrollControllerContext);
   useEffect(() => {
     if (!isFocused) return;
     setFocusedField(containerRef.current);

@@ -25,3 +25,4 @@ export { Switch, SwitchRow } from "./Switch";
 export { Text, type Tone } from "./Text";
 export { TextField } from "./TextField";
 export { hideToast, showToast } from "./toastStore";
+export { ScrollControllerContext } from "./useScrollController";

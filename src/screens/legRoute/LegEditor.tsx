@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import { useEffect } from "react";
-import { View } from "react-native";
 
 import { DiscardGuard } from "../../components/DiscardGuard";
 import { TagToggle } from "../../components/TagToggle";
@@ -18,7 +17,6 @@ import { LegTitle } from "./LegTitle";
 import { ManualMilesField } from "./ManualMilesField";
 import { PurposeField } from "./PurposeField";
 import { RouteList } from "./RouteList";
-import { useFieldScrolling } from "./useFieldScrolling";
 import { useLegForm } from "./useLegForm";
 import { useLoadAlternatives } from "./useLoadAlternatives";
 
@@ -34,7 +32,6 @@ export function LegEditor({ day, leg, startsManual }: LegEditorProps) {
   const isEditable = vehicle !== undefined && isVehicleEditable(vehicle, allowances);
   const form = useLegForm(leg, startsManual);
   useLoadAlternatives(leg);
-  const { scrollViewRef, scrollToField, getSectionProps } = useFieldScrolling();
   const sectionProps = { leg, form, isEditable };
 
   // In an effect, so that DiscardGuard has seen the save before the screen closes.
@@ -45,11 +42,10 @@ export function LegEditor({ day, leg, startsManual }: LegEditorProps) {
   return (
     <Screen
       headerCenter={<LegTitle leg={leg} />}
-      scrollViewRef={scrollViewRef}
       footer={
         <>
           <LegSummary day={day} leg={leg} form={form} />
-          {isEditable && <Button label="Save" onPress={() => scrollToField(form.save())} />}
+          {isEditable && <Button label="Save" onPress={form.save} />}
         </>
       }
     >
@@ -64,11 +60,7 @@ export function LegEditor({ day, leg, startsManual }: LegEditorProps) {
       <LegMap {...sectionProps} />
       <LegStatusNotice {...sectionProps} />
       <RouteList {...sectionProps} />
-      {(isEditable || form.isManual) && (
-        <View {...getSectionProps("miles")}>
-          <ManualMilesField {...sectionProps} />
-        </View>
-      )}
+      {(isEditable || form.isManual) && <ManualMilesField {...sectionProps} />}
       <TagToggle
         label="Business or personal"
         value={leg.tag}
@@ -80,21 +72,18 @@ export function LegEditor({ day, leg, startsManual }: LegEditorProps) {
           Marked as commuting. Driving between home and work is generally not deductible.
         </Text>
       )}
-      <View className="gap-2" {...getSectionProps("note")}>
-        <PurposeField {...sectionProps} />
-      </View>
+      <PurposeField {...sectionProps} />
       {(leg.tag === "business" || form.isEdited("tolls")) && (
-        <View className="pt-2" {...getSectionProps("tolls")}>
-          <TextField
-            label="Parking and tolls"
-            prefix="$"
-            placeholder="0.00"
-            hint="Deductible on a business leg, on top of the mileage."
-            inputMode="decimal"
-            editable={isEditable}
-            {...form.getFieldProps("tolls")}
-          />
-        </View>
+        <TextField
+          className="pt-2"
+          label="Parking and tolls"
+          prefix="$"
+          placeholder="0.00"
+          hint="Deductible on a business leg, on top of the mileage."
+          inputMode="decimal"
+          editable={isEditable}
+          {...form.getFieldProps("tolls")}
+        />
       )}
       <DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />
     </Screen>

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
+import type { TextInput } from "react-native";
 
 import { showToast } from "../../components/ui";
 import { useSaveAction } from "../../components/useSaveAction";
@@ -20,6 +21,7 @@ export function useLegForm(leg: Leg, startsManual: boolean) {
   const [isManualRequested, setIsManualRequested] = useState(startsManual);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const inputsRef = useRef<Partial<Record<FieldName, TextInput | null>>>({});
 
   const storedTexts = getStoredTexts(leg);
   const isManualOpen = isManualRequested || leg.routeSource === "manual";
@@ -69,6 +71,7 @@ export function useLegForm(leg: Leg, startsManual: boolean) {
     selectedRouteIndex: isManual || leg.status !== "ready" ? null : leg.routeIndex,
     isEdited: (name: FieldName) => draft[name] !== undefined,
     getFieldProps: (name: FieldName) => ({
+      ref: (input: TextInput | null) => void (inputsRef.current[name] = input),
       value: draft[name] ?? storedTexts[name],
       error: showsErrors ? errors[name] : undefined,
       onChangeText: (text: string) => setDraft((current) => ({ ...current, [name]: text })),
@@ -81,13 +84,13 @@ export function useLegForm(leg: Leg, startsManual: boolean) {
       applyChoice(() => legs.reuseRoute(leg, earlierLeg), closeManual),
     retry: () => applyChoice(() => legs.retry(leg)),
 
-    /** Returns the first invalid field, in which case nothing is stored. */
-    save(): FieldName | undefined {
+    /** If a field is invalid, focuses the first such field and stores nothing. */
+    save() {
       const invalidField = (["miles", "note", "tolls"] as const).find((name) => errors[name]);
       if (invalidField) {
         haptics.playFeedback("error");
         setShowsErrors(true);
-        return invalidField;
+        return inputsRef.current[invalidField]?.focus();
       }
       void runSaveAction(async () => {
         if (hasChanges) await legs.edit(leg, edit);

@@ -11,8 +11,8 @@ const SECTIONS: DocumentSection[] = [
     body: "To find an address, the app sends our server what you type and the rough area of your last stop, to within about 7 miles. To get a route, it sends the two end points. Requests carry no name or identifier, and the server doesn’t store or log them. The map itself is built into the app.",
   },
   {
-    heading: "Reports by e-mail",
-    body: "When you e-mail a report, it passes through our server and its mail relay to the people you chose. Our server keeps neither the report nor their addresses.",
+    heading: "Reports by email",
+    body: "When you email a report, it passes through our server and its mail relay to the people you chose. Our server keeps neither the report nor their addresses.",
   },
   {
     heading: "Location",
@@ -24,7 +24,7 @@ const SECTIONS: DocumentSection[] = [
   },
   {
     heading: "Deleting your data",
-    body: "“Delete all data” in Settings erases your log from this iPhone and from iCloud. Files and e-mails that you’ve already shared stay with whoever has them.",
+    body: "“Delete all data” in Settings erases your log from this iPhone and from iCloud. Files and emails that you’ve already shared stay with whoever has them.",
   },
 ];
 

@@ -26,7 +26,7 @@ const FEATURE_ROWS: FeatureRow[] = [
   },
   {
     icon: Mail,
-    title: "Reports by e-mail",
+    title: "Reports by email",
     detail: "Weekly, monthly, yearly or right now",
     features: ["schedule", "email"],
   },

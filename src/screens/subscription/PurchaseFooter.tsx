@@ -11,7 +11,7 @@ import { useSubscription } from "../../store/useSubscription";
 
 const TOASTS: Record<Exclude<PurchaseOutcome, "pending">, ToastOptions> = {
   subscribed: { tone: "success", message: "Thank you! Everything is unlocked." },
-  cancelled: { message: "Purchase cancelled. You weren’t charged." },
+  cancelled: { message: "Purchase canceled. You weren’t charged." },
   notFound: {
     tone: "error",
     message: "The App Store hasn’t confirmed the purchase yet. Try Restore purchases.",

@@ -19,7 +19,7 @@ const FEATURE_HEADLINES: Record<PaidFeature, Headline> = {
     title: "Reports that send themselves",
     message: "Scheduled reports come with a subscription.",
   },
-  email: { title: "E-mail this report", message: "Reports by e-mail come with a subscription." },
+  email: { title: "Email this report", message: "Reports by email come with a subscription." },
   export: { title: "Share your log as a CSV", message: "CSV export comes with a subscription." },
   pdf: { title: "Share your log as a PDF", message: "The PDF log comes with a subscription." },
   places: {

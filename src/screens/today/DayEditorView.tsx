@@ -1,7 +1,6 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Route from "lucide-react-native/icons/route";
-import { memo, useRef, useState, type ReactNode } from "react";
-import type { ScrollView } from "react-native";
+import { memo, useState, type ReactNode } from "react";
 
 import { AdBanner } from "../../components/AdBanner";
 import { ReadOnlyNotice } from "../../components/ReadOnlyNotice";
@@ -12,13 +11,13 @@ import { isVehicleEditable } from "../../domain/profile";
 import type { Stop } from "../../domain/records/month";
 import { useDay, useProfile } from "../../store/ledgerHooks";
 import { useAllowances } from "../../store/useAllowances";
+import { ChainEnd } from "./ChainEnd";
 import { DayActions } from "./DayActions";
 import { DayFooter } from "./DayFooter";
 import { MergeNotice, MonthProblemNotice } from "./DayNotices";
 import { NextStops } from "./NextStops";
 import { ReorderSheet } from "./ReorderSheet";
 import { StopChain } from "./StopChain";
-import { useScrollToNewStop } from "./useScrollToNewStop";
 
 const NO_STOPS: Stop[] = [];
 
@@ -59,8 +58,6 @@ const DayLayout = memo(function DayLayout({
   const isReadOnly = !vehicle || !isVehicleEditable(vehicle, allowances);
   const isEditable = status === "ready" && !isReadOnly;
   const [isReordering, setIsReordering] = useState(false);
-  const scrollViewRef = useRef<ScrollView>(null);
-  useScrollToNewStop(scrollViewRef, dayKey, status === "ready" ? stops : undefined);
 
   return (
     <Screen
@@ -88,7 +85,6 @@ const DayLayout = memo(function DayLayout({
           />
         )
       }
-      scrollViewRef={scrollViewRef}
       footer={<DayFooter dayKey={dayKey} isHomeScreen={isHomeScreen} isReadOnly={isReadOnly} />}
     >
       {notices}
@@ -111,11 +107,9 @@ const DayLayout = memo(function DayLayout({
       )}
       <StopChain key={dayKey.vehicleId} dayKey={dayKey} isEditable={isEditable} />
       {isEditable && (
-        <NextStops
-          key={`${dayKey.vehicleId} ${stops.at(-1)?.id}`}
-          dayKey={dayKey}
-          dayStops={stops}
-        />
+        <ChainEnd key={`end ${dayKey.vehicleId}`} stops={stops} scrollsOnMount={isHomeScreen}>
+          <NextStops key={stops.at(-1)?.id} dayKey={dayKey} dayStops={stops} />
+        </ChainEnd>
       )}
       {isEditable && stops.length > 0 && (
         <DayActions dayKey={dayKey} canRepeat={stops.length > 1} onMoved={onVehicleChange} />
