@@ -21,5 +21,6 @@ function findChromium(): string {
 }
 
 export async function launchBrowser(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium() });
+  // Without a GPU, Chromium would emulate one, which is slower than its software compositor.
+  return chromium.launch({ executablePath: findChromium(), args: ["--disable-gpu"] });
 }

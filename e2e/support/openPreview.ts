@@ -29,27 +29,18 @@ export interface PreviewOptions {
 
 export interface Preview {
   page: Page;
-  /** Console warnings, console errors and uncaught exceptions, oldest first. */
+  /** Console warnings, console errors and uncaught exceptions since the launch, oldest first. */
   consoleProblems: string[];
+  /** Loads the app without the dev panel. The scenario replaces the stored data. */
+  launchApp(options?: PreviewOptions): Promise<void>;
   /** Changes the screen size and the safe-area insets without a reload. */
   setPhoneWidth(width: PhoneWidth): Promise<void>;
 }
 
-/** Opens the app at `serverUrl` in a new phone-sized browser context, without the dev panel. */
-export async function openPreview(
-  browser: Browser,
-  serverUrl: string,
-  {
-    scenario = "first-launch",
-    path = "/",
-    now = DEFAULT_TIME,
-    width = 390,
-    theme = "light",
-  }: PreviewOptions = {},
-): Promise<Preview> {
+/** Creates a blank page, in a new browser context, for the app at `serverUrl`. */
+export async function createPreview(browser: Browser, serverUrl: string): Promise<Preview> {
   const page = await browser.newPage({
     deviceScaleFactor: 2,
-    colorScheme: theme,
     locale: "en-US",
     timezoneId: "America/Chicago",
     permissions: ["clipboard-read", "clipboard-write"],
@@ -65,26 +56,49 @@ export async function openPreview(
   });
 
   const session = await page.context().newCDPSession(page);
-  async function setPhoneWidth(phoneWidth: PhoneWidth) {
-    const { height, insets } = PHONES[phoneWidth];
-    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-    await page.setViewportSize({ width: phoneWidth, height });
-  }
-  await setPhoneWidth(width);
   // tsx wraps named functions in this helper, including those passed to page.evaluate.
   await page.addInitScript("globalThis.__name = (target) => target");
 
-  const url = new URL(path, serverUrl);
-  url.searchParams.set("scenario", scenario);
-  url.searchParams.set("now", now);
-  url.searchParams.set("panel", "hidden");
-  await page.goto(url.href, { timeout: BUNDLE_TIMEOUT_MS });
-  await page
-    .waitForFunction("window.dev && document.getElementById('root').innerText", null, {
-      timeout: LAUNCH_TIMEOUT_MS,
-    })
-    .catch(() => {
-      throw new Error(`The app did not render at ${url.href}\n${consoleProblems.join("\n")}`);
-    });
-  return { page, consoleProblems, setPhoneWidth };
+  async function setPhoneWidth(width: PhoneWidth) {
+    const { height, insets } = PHONES[width];
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await page.setViewportSize({ width, height });
+  }
+
+  async function launchApp({
+    scenario = "first-launch",
+    path = "/",
+    now = DEFAULT_TIME,
+    width = 390,
+    theme = "light",
+  }: PreviewOptions = {}) {
+    await setPhoneWidth(width);
+    await page.emulateMedia({ colorScheme: theme });
+    consoleProblems.length = 0;
+
+    const url = new URL(path, serverUrl);
+    url.searchParams.set("scenario", scenario);
+    url.searchParams.set("now", now);
+    url.searchParams.set("panel", "hidden");
+    await page.goto(url.href, { timeout: BUNDLE_TIMEOUT_MS });
+    await page
+      .waitForFunction("window.dev && document.getElementById('root').innerText", null, {
+        timeout: LAUNCH_TIMEOUT_MS,
+      })
+      .catch(() => {
+        throw new Error(`The app did not render at ${url.href}\n${consoleProblems.join("\n")}`);
+      });
+  }
+
+  return { page, consoleProblems, launchApp, setPhoneWidth };
+}
+
+export async function openPreview(
+  browser: Browser,
+  serverUrl: string,
+  options?: PreviewOptions,
+): Promise<Preview> {
+  const preview = await createPreview(browser, serverUrl);
+  await preview.launchApp(options);
+  return preview;
 }

@@ -1,13 +1,12 @@
 import path from "node:path";
 
-import type { Browser, Page } from "playwright-core";
+import type { Page } from "playwright-core";
 
-import { openPreview, PHONES, type PhoneWidth, type Theme } from "../../e2e/support/openPreview";
+import { PHONES, type PhoneWidth, type Preview, type Theme } from "../../e2e/support/openPreview";
 import type { ScreenState } from "../../e2e/support/screenState";
 import { findAccessibilityViolations, findTruncatedFigures } from "./pageChecks";
 
 export interface CaptureOptions {
-  serverUrl: string;
   widths: PhoneWidth[];
   themes: Theme[];
   /** Extends the screen to show the content that it would otherwise scroll. */
@@ -59,40 +58,33 @@ async function extendViewport(page: Page, width: PhoneWidth): Promise<void> {
  * lists the problems. axe-core runs in each theme at the first width.
  */
 export async function captureState(
-  browser: Browser,
+  { page, consoleProblems, launchApp, setPhoneWidth }: Preview,
   state: ScreenState,
-  { serverUrl, widths, themes, isFullPage, outputDirectory }: CaptureOptions,
+  { widths, themes, isFullPage, outputDirectory }: CaptureOptions,
 ): Promise<{ screenshots: Screenshot[]; problems: string[] }> {
-  const { page, consoleProblems, setPhoneWidth } = await openPreview(browser, serverUrl, {
-    ...state,
-    width: widths[0],
-    theme: themes[0],
-  });
-  try {
-    const screenshots: Screenshot[] = [];
-    const problems: string[] = [];
-    await state.prepare?.(page).catch((error: Error) => problems.push(`prepare: ${error.message}`));
+  const screenshots: Screenshot[] = [];
+  const problems: string[] = [];
+  await launchApp({ ...state, width: widths[0], theme: themes[0] })
+    .then(() => state.prepare?.(page))
+    .catch((error: Error) => problems.push(`prepare ${state.name}: ${error.message}`));
 
-    for (const width of widths) {
-      await setPhoneWidth(width);
-      await drawSystemBars(page, width);
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      if (isFullPage) await extendViewport(page, width);
-      problems.push(...(await findTruncatedFigures(page)));
+  for (const width of widths) {
+    await setPhoneWidth(width);
+    await drawSystemBars(page, width);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    if (isFullPage) await extendViewport(page, width);
+    problems.push(...(await findTruncatedFigures(page)));
 
-      for (const theme of themes) {
-        await page.emulateMedia({ colorScheme: theme });
-        await page.waitForTimeout(THEME_DELAY_MS);
-        if (width === widths[0]) problems.push(...(await findAccessibilityViolations(page)));
-        const file = path.join(outputDirectory, `${state.name}.${width}.${theme}.png`);
-        await page.screenshot({ path: file, animations: "disabled" });
-        screenshots.push({ name: state.name, file, width, theme });
-      }
+    for (const theme of themes) {
+      await page.emulateMedia({ colorScheme: theme });
+      await page.waitForTimeout(THEME_DELAY_MS);
+      if (width === widths[0]) problems.push(...(await findAccessibilityViolations(page)));
+      const file = path.join(outputDirectory, `${state.name}.${width}.${theme}.png`);
+      await page.screenshot({ path: file, animations: "disabled" });
+      screenshots.push({ name: state.name, file, width, theme });
     }
-
-    problems.push(...consoleProblems.map((text) => `console: ${text.slice(0, 400)}`));
-    return { screenshots, problems };
-  } finally {
-    await page.close();
   }
+
+  problems.push(...consoleProblems.map((text) => `console: ${text.slice(0, 400)}`));
+  return { screenshots, problems };
 }

@@ -7,6 +7,7 @@ import type { Browser } from "playwright-core";
 import { z } from "zod";
 
 import { launchBrowser } from "../../e2e/support/launchBrowser";
+import { createPreview } from "../../e2e/support/openPreview";
 import type { ScreenState } from "../../e2e/support/screenState";
 import { startPreviewServer } from "../../e2e/support/startPreviewServer";
 import { REPOSITORY_ROOT } from "../expoCli";
@@ -60,6 +61,7 @@ async function loadStates(namePattern: RegExp): Promise<ScreenState[]> {
 
 async function captureStates(
   browser: Browser,
+  serverUrl: string,
   states: ScreenState[],
   options: CaptureOptions,
   concurrency: number,
@@ -68,9 +70,11 @@ async function captureStates(
   const reportedProblems = new Set<string>();
   const queue = states.values();
 
+  /** Reuses one page, whose JavaScript engine keeps the compiled bundle between loads. */
   async function captureQueuedStates() {
+    const preview = await createPreview(browser, serverUrl);
     for (const state of queue) {
-      const { screenshots, problems } = await captureState(browser, state, options);
+      const { screenshots, problems } = await captureState(preview, state, options);
       screenshotsByState.set(state, screenshots);
       console.log(state.name);
       for (const problem of problems) {
@@ -97,12 +101,9 @@ runMain(async () => {
   const server = serverUrl ? { url: serverUrl, stop: null } : await startPreviewServer();
   try {
     const browser = await launchBrowser();
-    await captureStates(
-      browser,
-      states,
-      { ...options, serverUrl: server.url },
-      concurrency,
-    ).finally(() => browser.close());
+    await captureStates(browser, server.url, states, options, concurrency).finally(() =>
+      browser.close(),
+    );
   } finally {
     await server.stop?.();
   }
