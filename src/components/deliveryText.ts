@@ -8,6 +8,8 @@ export const DELIVERY_ERROR_MESSAGES: Record<DeliveryError, string> = {
   unreadableLog:
     "Part of your log couldn’t be opened just now. We’ll try again each time you open the app.",
   syncIncomplete: "Your log is still being restored or combined. It goes out once that’s done.",
+  syncUnavailable: "iCloud isn’t responding, so entries from another iPhone may be missing.",
+  vehicleMerged: "Its vehicle was merged with another. Email the report again from Reports.",
   recipientRejected: "The mail service refused an address. Check each one, then send again.",
   tooLarge: "It’s too large to email. Share it as a CSV from Reports, or choose a shorter period.",
   rejected: "The mail service refused it. Try again, or share it as a CSV from Reports.",

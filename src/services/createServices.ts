@@ -45,7 +45,7 @@ export function createServices(adapters: Adapters) {
     ledger,
     sender: new ReportSender({ api, ledger, legResolver }),
     subscription,
-    syncLedger: () => sync.ensureCompleteLog(),
+    sync,
   });
   const widget = new WidgetService({ ...adapters, calendar, ledger });
   const odometer = new OdometerService(ledger, adapters.storage);

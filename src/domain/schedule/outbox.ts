@@ -13,9 +13,21 @@ const SENT_REPORT_RETENTION_DAYS = 480;
 const periodSchema = z.object({ startDate: z.iso.date(), endDate: z.iso.date() });
 
 /** Retried on each launch, foreground, reconnection and background run. */
-const temporaryErrorSchema = z.enum(["offline", "unavailable", "unreadableLog", "syncIncomplete"]);
+const temporaryErrorSchema = z.enum([
+  "offline",
+  "unavailable",
+  "unreadableLog",
+  "syncIncomplete",
+  "syncUnavailable",
+]);
 /** Retried only when the user asks, the recipients change or another period falls due. */
-const permanentErrorSchema = z.enum(["recipientRejected", "tooLarge", "rejected", "damagedLog"]);
+const permanentErrorSchema = z.enum([
+  "recipientRejected",
+  "tooLarge",
+  "rejected",
+  "damagedLog",
+  "vehicleMerged",
+]);
 const deliveryErrorSchema = z.enum([
   ...temporaryErrorSchema.options,
   ...permanentErrorSchema.options,

@@ -185,6 +185,18 @@ describe("Email now", () => {
     expect(getSentPeriod(services)).toBeNull();
   });
 
+  test("fails a queued report whose vehicle was merged, instead of mailing it empty", async () => {
+    const { api, delivery, services } = await createScheduledDevice();
+    api.setFailure("/reports/send", 503);
+    await delivery.sendReport({ ...REQUEST, vehicleId: CAR_ID });
+    api.setFailure("/reports/send", null);
+
+    await services.vehicleMerge.answer(CAR_ID, VAN_ID);
+    await delivery.sendDueReports();
+
+    expect([api.sentMails, getErrors(delivery)]).toEqual([[], ["vehicleMerged"]]);
+  });
+
   test("queues one report for repeated offline requests and sends it after a relaunch", async () => {
     const { api, delivery, fakes } = await createScheduledDevice();
     fakes.network.setConnected(false);

@@ -25,8 +25,9 @@ import {
 import type { Adapters } from "../../platform/adapters";
 import type { Ledger } from "../ledger/Ledger";
 import type { SubscriptionService } from "../subscription/SubscriptionService";
+import type { SyncService } from "../sync/SyncService";
 import { Outbox } from "./Outbox";
-import type { ReportSender } from "./ReportSender";
+import type { ReportSender, SendResult } from "./ReportSender";
 
 export type ScheduleSettings = Pick<
   ReportSchedule,
@@ -47,8 +48,7 @@ interface Dependencies extends Pick<
   ledger: Ledger;
   sender: ReportSender;
   subscription: SubscriptionService;
-  /** Fetches other devices' changes. Resolves to false while the log is partial or not merged yet. */
-  syncLedger: () => Promise<boolean>;
+  sync: SyncService;
 }
 
 /** Sends scheduled and requested reports through one stored outbox, one operation at a time. */
@@ -96,7 +96,8 @@ export class ReportDeliveryService {
     await this.runOperation(async () => {
       await this.queueScheduledReport(null);
       for (const report of this.outbox.store.getState().outbox) {
-        if (getReportStatus(report) === "queued") await this.attemptReport(report.id);
+        if (getReportStatus(report) === "queued")
+          await this.attemptReport(report.id, { isAutomatic: true });
       }
     }).catch(() => {
       // Storage failed, as on a locked phone. The next trigger tries again.
@@ -214,19 +215,28 @@ export class ReportDeliveryService {
     await (planned ? this.outbox.put(planned) : this.outbox.remove(SCHEDULED_REPORT_ID));
   }
 
-  private async attemptReport(id: string): Promise<DeliveryError | null> {
-    const { sender, syncLedger } = this.dependencies;
+  private async attemptReport(
+    id: string,
+    { isAutomatic = false } = {},
+  ): Promise<DeliveryError | null> {
+    const { clock, sender, sync } = this.dependencies;
     this.store.setState({ sendingReportId: id });
     try {
-      const isLedgerComplete = await syncLedger();
+      const isLedgerComplete = await sync.ensureCompleteLog();
       // The sync may have shown that another device has sent this period.
       if (id === SCHEDULED_REPORT_ID) await this.queueScheduledReport(null);
       const report = this.outbox.find(id);
       if (!report) return null;
 
-      const result = isLedgerComplete
-        ? await sender.send(report)
-        : ({ ok: false, error: "syncIncomplete" } as const);
+      // Another device may have later edits, or have sent the period. The wait ends after 24 hours.
+      const waitsForICloud =
+        isAutomatic &&
+        sync.store.getState().lastFailureCause === "serviceUnavailable" &&
+        !needsAttention(report, clock.getTimestamp());
+      let result: SendResult;
+      if (!isLedgerComplete) result = { ok: false, error: "syncIncomplete" };
+      else if (waitsForICloud) result = { ok: false, error: "syncUnavailable" };
+      else result = await sender.send(report);
       if (!result.ok) {
         await this.outbox.put({ ...report, lastError: result.error });
         return result.error;

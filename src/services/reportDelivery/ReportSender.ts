@@ -12,7 +12,7 @@ import type { LegResolver } from "../LegResolver";
 
 const PAYLOAD_TOO_LARGE = 413;
 
-type SendResult = { ok: true; csvHash: string } | { ok: false; error: DeliveryError };
+export type SendResult = { ok: true; csvHash: string } | { ok: false; error: DeliveryError };
 
 interface Dependencies {
   api: ApiClient;
@@ -34,6 +34,10 @@ export class ReportSender {
   /** Sends nothing when a month of the period cannot be read. */
   async send({ period, vehicleId, recipients }: OutboxReport): Promise<SendResult> {
     const { api, ledger, legResolver } = this.dependencies;
+    const { vehicles } = ledger.store.getState().profile;
+    if (vehicleId !== null && !vehicles.some(({ id }) => id === vehicleId))
+      return { ok: false, error: "vehicleMerged" };
+
     let report = await loadReport(ledger, period, vehicleId);
     if (report.days.some(hasPendingRequests)) {
       await legResolver.resolvePendingLegs();

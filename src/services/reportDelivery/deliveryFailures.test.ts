@@ -7,6 +7,7 @@ import {
 } from "../../../dev/testing/createScheduledDevice";
 import { prepareLaunch } from "../../../dev/testing/prepareLaunch";
 import { FIRST_SUBJECT, WEEKLY_SCHEDULE } from "../../../dev/testing/reportSchedule";
+import { SCHEDULED_REPORT_ID } from "../../domain/schedule/outbox";
 import { getMonthDocument } from "../../storage/documents";
 
 const DAY_MINUTES = 24 * 60;
@@ -64,6 +65,35 @@ test("a report waits for an interrupted restore to finish", async () => {
   await delivery.sendDueReports();
 
   expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
+});
+
+describe("while iCloud is not responding", () => {
+  async function createWaitingDevice() {
+    const device = await createDueDevice();
+    device.fakes.sync.signIn();
+    await device.services.sync.synchronize();
+    device.fakes.sync.failure = { code: "serviceUnavailable" };
+    await device.fakes.backgroundTask.run();
+    return device;
+  }
+
+  test("a scheduled report waits for the other devices' edits", async () => {
+    const { api, delivery } = await createWaitingDevice();
+    expect([api.sentMails, getErrors(delivery)]).toEqual([[], ["syncUnavailable"]]);
+  });
+
+  test("the user can send it at once", async () => {
+    const { api, delivery } = await createWaitingDevice();
+    await delivery.retryReport(SCHEDULED_REPORT_ID);
+    expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
+  });
+
+  test("it is sent after 24 hours", async () => {
+    const { api, fakes } = await createWaitingDevice();
+    fakes.clock.advanceMinutes(DAY_MINUTES);
+    await fakes.backgroundTask.run();
+    expect(getSubjects(api)).toEqual([FIRST_SUBJECT]);
+  });
 });
 
 describe("the overdue notification", () => {
