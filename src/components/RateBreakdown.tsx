@@ -21,6 +21,11 @@ function formatLineDates({ firstDate, lastDate }: RateLine, { period }: Report):
     : `${firstMonth}–${formatDate(lastDate, pattern)}`;
 }
 
+/** Uses no-break spaces, so that a narrow screen wraps before the calculation instead of inside it. */
+function formatCalculation({ businessTenths, rateMills }: RateLine): string {
+  return [formatMiles(businessTenths), "mi", "×", formatRate(rateMills)].join("\u00A0");
+}
+
 interface RateBreakdownProps {
   report: Report;
   /** Further `BreakdownLine`s. */
@@ -35,7 +40,7 @@ export function RateBreakdown({ report, children }: RateBreakdownProps) {
       {report.rateLines.map((line) => (
         <BreakdownLine
           key={`${line.rateMills} ${line.isEstimate}`}
-          label={`${formatLineDates(line, report)} · ${formatMiles(line.businessTenths)} mi × ${formatRate(line.rateMills)}${line.isEstimate ? " (estimate)" : ""}`}
+          label={`${formatLineDates(line, report)} · ${formatCalculation(line)}${line.isEstimate ? " (estimate)" : ""}`}
           amount={formatDollars(line.amountCents)}
         />
       ))}

@@ -46,7 +46,7 @@ export function RateForm({ draft, onChange, error }: RateFormProps) {
         />
         <RadioRow
           title="Custom rate"
-          subtitle="For example, what your employer pays."
+          subtitle="Such as your employer’s rate."
           isChecked={draft.mode === "custom"}
           onPress={() => onChange({ ...draft, mode: "custom" })}
         />

@@ -24,7 +24,7 @@ export function AddressField({ value, onChangeText, ...props }: AddressFieldProp
   return (
     <TextField
       label="Address"
-      placeholder="Search or paste an address"
+      placeholder="Type or paste address"
       icon={Search}
       value={value}
       onChangeText={onChangeText}

@@ -16,9 +16,9 @@ import { useToastStore } from "./toastStore";
 const FOOTER_PADDING = 12;
 
 interface ScreenProps {
-  /** Centred between the header buttons. */
+  /** Centered between the header buttons. */
   title?: string;
-  /** Above the content, with `titleAccessory` at its trailing edge. */
+  /** Beside the back button, or above the content if the header is taken. `titleAccessory` trails it. */
   largeTitle?: string;
   titleAccessory?: ReactNode;
   backButton?: "back" | "close";
@@ -59,14 +59,15 @@ export function Screen({
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isLargeTitleInHeader = !!largeTitle && !title && !headerCenter;
   const titleRow = !!largeTitle && (
     <View
       className={mergeClassNames(
         "flex-row flex-wrap items-center justify-between gap-x-3",
-        !isScrollable && "px-4 pb-1",
+        !isScrollable && !isLargeTitleInHeader && "px-4 pb-1",
       )}
     >
-      <Text role="heading" variant="title" className="shrink">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.25} className="shrink">
         {largeTitle}
       </Text>
       {titleAccessory}
@@ -84,6 +85,7 @@ export function Screen({
         <View className="flex-row items-center gap-2.5 px-4 pb-3 pt-2">
           <View className="min-h-11 min-w-11">{headerLeading}</View>
           <View className="flex-1">
+            {isLargeTitleInHeader && titleRow}
             {headerCenter ??
               (!!title && (
                 <Text
@@ -97,7 +99,9 @@ export function Screen({
                 </Text>
               ))}
           </View>
-          <View className="min-w-11 flex-row justify-end gap-2">{headerTrailing}</View>
+          {(!isLargeTitleInHeader || !!headerTrailing) && (
+            <View className="min-w-11 flex-row justify-end gap-2">{headerTrailing}</View>
+          )}
         </View>
         {isScrollable ? (
           <FormScrollView
@@ -105,12 +109,12 @@ export function Screen({
             bottomPadding={SCREEN_MARGIN + (footer ? 0 : insets.bottom)}
             contentClassName={mergeClassNames("grow gap-2 px-4", contentClassName)}
           >
-            {titleRow}
+            {!isLargeTitleInHeader && titleRow}
             {children}
           </FormScrollView>
         ) : (
           <View className={mergeClassNames("flex-1", contentClassName)}>
-            {titleRow}
+            {!isLargeTitleInHeader && titleRow}
             {children}
           </View>
         )}

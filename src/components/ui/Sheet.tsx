@@ -110,7 +110,11 @@ function SheetSurface({
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-          {!!message && <Text tone="secondary">{message}</Text>}
+          {!!message && (
+            <Text tone="secondary" className="-mt-1.5">
+              {message}
+            </Text>
+          )}
           <IsInsideSheetContext value>
             <ScrollControllerContext value={controller}>{children}</ScrollControllerContext>
           </IsInsideSheetContext>

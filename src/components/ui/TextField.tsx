@@ -16,7 +16,12 @@ const fieldVariants = cva(
   "min-h-[50px] flex-row items-center gap-2.5 rounded-control border bg-card px-3.5",
   {
     variants: {
-      state: { idle: "border-line-strong", focused: "border-accent", invalid: "border-error" },
+      state: {
+        idle: "border-line-strong",
+        readOnly: "border-transparent",
+        focused: "border-accent",
+        invalid: "border-error",
+      },
     },
   },
 );
@@ -57,7 +62,9 @@ export function TextField({
   const Input = useContext(IsInsideSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = props.value?.length ?? 0;
-  const focusState = isFocused ? "focused" : "idle";
+  const isReadOnly = props.editable === false;
+  const restingState = isReadOnly ? "readOnly" : "idle";
+  const focusState = isFocused ? "focused" : restingState;
   const message = error || hint;
 
   // iOS does not announce the alert role.
@@ -89,7 +96,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.tertiary}
           selectionColor={colors.accent}
-          style={[styles.input, { color: colors.primary }]}
+          style={[styles.input, { color: isReadOnly ? colors.secondary : colors.primary }]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -106,6 +113,7 @@ export function TextField({
             variant="caption"
             tone={characterCount > characterLimit ? "error" : "secondary"}
             isTabular
+            className={props.multiline ? "mb-4 self-end" : undefined}
           >
             {characterCount}/{characterLimit}
           </Text>
@@ -126,7 +134,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  // No lineHeight: iOS draws a single-line input's text off centre when it is set.
+  // No lineHeight: iOS draws a single-line input's text off center when it is set.
   input: {
     flex: 1,
     minWidth: 0,

@@ -55,7 +55,7 @@ export const DayCard = memo(function DayCard({
   );
 
   return (
-    <Card className="mt-2 flex-row gap-3" onPress={() => openDay(day)}>
+    <Card className="mt-2 flex-row gap-2" onPress={() => openDay(day)}>
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="headline">{formatDate(day.date, "EEE, MMM d")}</Text>
@@ -68,7 +68,7 @@ export const DayCard = memo(function DayCard({
             .filter(Boolean)
             .join(" · ")}
         </Text>
-        <View className="flex-row flex-wrap gap-x-3">
+        <View className="flex-row flex-wrap gap-x-2.5">
           <Miles tone="accent" label={`${formatMiles(day.businessTenths)} business`} />
           <Miles tone="personal" label={`${formatMiles(day.personalTenths)} personal`} />
         </View>
@@ -77,7 +77,7 @@ export const DayCard = memo(function DayCard({
         <Text variant="headline" tone="accent" isTabular>
           {formatDollars(day.deductionCents)}
         </Text>
-        <RouteThumbnail routes={routes} height={36} />
+        <RouteThumbnail routes={routes} width={52} height={36} />
       </View>
     </Card>
   );
@@ -85,9 +85,9 @@ export const DayCard = memo(function DayCard({
 
 function Miles({ tone, label }: { tone: "accent" | "personal"; label: string }) {
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="flex-row items-center gap-1">
       <LegendDot tone={tone} />
-      <Text variant="caption" tone="secondary" isTabular className="shrink">
+      <Text variant="caption" tone="secondary" className="shrink">
         {label}
       </Text>
     </View>

@@ -28,7 +28,7 @@ export function ReminderToggle({ place }: { place: Place }) {
   return (
     <View className="flex-row items-center gap-2">
       <Icon icon={Bell} tone={place.reminderOn ? "accent" : "secondary"} size={16} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
         <Text tone="secondary">Arrival reminder</Text>
         {place.reminderOn && !(canUseReminders && isPermitted) && (
           <Badge label="Paused" tone="warning" />

@@ -2,16 +2,22 @@ import { memo } from "react";
 import { Pressable, View } from "react-native";
 
 import { openDay } from "../../components/openDay";
-import { Text } from "../../components/ui";
+import { mergeClassNames, Text } from "../../components/ui";
 import type { Day } from "../../domain/day";
 import { formatCount, formatDate, formatDollars, formatMiles } from "../../domain/format";
 
 /** Four columns of figures cannot grow further within 320 points. */
 const MAX_FONT_SCALE = 1.3;
+const COLUMN_CLASS_NAMES = [
+  "w-[20%]",
+  "w-[24%] text-right",
+  "w-[26%] text-right",
+  "w-[30%] text-right",
+];
 
 export function DayTableHeader() {
   return (
-    <View aria-hidden className="flex-row gap-1 pt-3">
+    <View aria-hidden className="flex-row pt-3">
       {["Day", "Business", "Personal", "Deduction"].map((title, index) => (
         <Text
           key={title}
@@ -19,7 +25,7 @@ export function DayTableHeader() {
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className={index === 0 ? "w-[20%]" : "flex-1 text-right"}
+          className={mergeClassNames(COLUMN_CLASS_NAMES[index], "tracking-normal")}
         >
           {title}
         </Text>
@@ -57,7 +63,7 @@ export const DayTableRow = memo(function DayTableRow({
       onPress={() => openDay(day)}
       className="min-h-11 justify-center gap-0.5 border-b border-line py-2 active:opacity-60"
     >
-      <View className="flex-row gap-1">
+      <View className="flex-row">
         {[formatDate(day.date, "MMM d"), business, personal, deduction].map((value, index) => (
           <Text
             key={index}
@@ -65,7 +71,7 @@ export const DayTableRow = memo(function DayTableRow({
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className={index === 0 ? "w-[20%]" : "flex-1 text-right"}
+            className={COLUMN_CLASS_NAMES[index]}
           >
             {value}
           </Text>

@@ -59,7 +59,7 @@ function TaxYearRow({ report: { period, vehicleId } }: { report: Report }) {
     <ListRow
       icon={FileText}
       title={`${year} tax summary`}
-      subtitle="Schedule C figures and the PDF log"
+      subtitle="Schedule C and PDF log"
       onPress={() =>
         router.push({ pathname: "/tax-year", params: { year, ...(vehicleId && { vehicleId }) } })
       }

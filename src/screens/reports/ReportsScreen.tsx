@@ -78,7 +78,7 @@ function PreviousYearRow({
     <ListRow
       icon={Landmark}
       title={`See ${year}`}
-      subtitle="The whole year, for your tax return"
+      subtitle="For your tax return"
       onPress={() => selectPeriodOf("year", getYearPeriod(year).startDate)}
     />
   );
