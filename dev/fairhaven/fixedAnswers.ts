@@ -3,7 +3,6 @@ import { encode } from "@mapbox/polyline";
 import type { GeocodeMatch, Route } from "../../contract/api";
 import { findStreetPath, type PathStep, SPEEDS_M_PER_S } from "./findStreetPath";
 import {
-  ISLAND_LANDMARK,
   LANDMARKS,
   type Landmark,
   locateBuilding,
@@ -52,9 +51,6 @@ export const FAIRHAVEN_ROUTES: [Route, Route, Route] = [
   createRoute(LANDMARKS.home.point, [1000, 6000], [8000, 6000], LANDMARKS.client.point),
   createRoute(LANDMARKS.home.point, [1000, -1000], [8000, -1000], LANDMARKS.client.point),
 ];
-
-/** An address that no road reaches from the rest of the town. */
-export const FAIRHAVEN_ISLAND_MATCH = createMatch(ISLAND_LANDMARK);
 
 /** Returns the landmark's name, address (`label`) and coordinate. */
 export function getLandmark(id: LandmarkId): GeocodeMatch & { name: string } {

@@ -15,8 +15,6 @@ export const typeRamp = {
 /** Dynamic Type goes up to 3.6, at which a header and a footer would leave no room for content. */
 export const MAX_FONT_SCALE = 2;
 
-export type TypeStyleName = keyof typeof typeRamp;
-
 /** Each key is a Tailwind class: `rounded-card`. */
 export const radii = { control: 12, card: 16, sheet: 20 } as const;
 

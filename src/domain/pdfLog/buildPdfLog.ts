@@ -1,3 +1,5 @@
+import escapeHtml from "escape-html";
+
 import type { IsoDate } from "../dates";
 import { formatDate } from "../format";
 import type { TaxYearSummary } from "../taxYear/summary";
@@ -5,7 +7,6 @@ import { PAGE_WIDTH } from "./layout";
 import { renderLegPages } from "./legTable";
 import { STYLESHEET } from "./stylesheet";
 import { renderSummaryPages } from "./summaryPages";
-import { escapeHtml } from "./text";
 
 /** `mileage-log-2026-subaru-outback.pdf` */
 function getFileName({ year, vehicle }: TaxYearSummary): string {

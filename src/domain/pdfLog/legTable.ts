@@ -1,3 +1,5 @@
+import escapeHtml from "escape-html";
+
 import { getMonthKey, HOUR_MS, toLocalTime } from "../dates";
 import { allocateLegCents, getArrivalMinute, type Day } from "../day";
 import {
@@ -16,7 +18,7 @@ import type { Stop } from "../records/month";
 import { sumTotals } from "../report";
 import { isPurposeMissing } from "../review";
 import { CONTENT_HEIGHT, paginateBlocks, type Block } from "./layout";
-import { escapeHtml, wrapText } from "./text";
+import { wrapText } from "./text";
 
 export const LINE_HEIGHT = 12;
 export const PRIMARY_FONT_SIZE = 10;

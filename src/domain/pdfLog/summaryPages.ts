@@ -1,3 +1,5 @@
+import escapeHtml from "escape-html";
+
 import { getMonthKey, type IsoDate } from "../dates";
 import {
   formatCount,
@@ -20,7 +22,7 @@ import {
   type TaxYearWarning,
 } from "../taxYear/warnings";
 import { CONTENT_HEIGHT, CONTENT_WIDTH, paginateBlocks, type Block } from "./layout";
-import { escapeHtml, wrapText } from "./text";
+import { wrapText } from "./text";
 
 export const NOTE_FONT_SIZE = 10;
 export const VEHICLE_FONT_SIZE = 14;

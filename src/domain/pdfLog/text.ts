@@ -1,10 +1,3 @@
-const HTML_ENTITIES: Record<string, string> = { "&": "&amp;", "<": "&lt;", ">": "&gt;" };
-
-/** For an element's content. No user text goes into an attribute. */
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>]/g, (character) => HTML_ENTITIES[character] ?? character);
-}
-
 /** A flag, or a character with its combining marks, skin tone and joined emoji. Hermes has no `Intl.Segmenter`. */
 const GRAPHEME_PATTERN = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gu;
 
