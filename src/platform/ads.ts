@@ -11,7 +11,7 @@ export interface Ads {
 }
 
 const SUBSCRIPTION_ADS: Record<AdPlacement, Ad> = {
-  today: { headline: "Never forget a stop", body: "Get a reminder when you arrive" },
+  today: { headline: "Never forget a stop", body: "Get arrival reminders" },
   reports: { headline: "Send this to your accountant", body: "Get CSV, PDF and emailed reports" },
 };
 

@@ -38,7 +38,7 @@ export const QUESTION_TEXTS: Record<SyncQuestion["kind"], Notice & { approveLabe
   logFound: {
     title: "Your log is in iCloud",
     message:
-      "Restore your days, vehicles and places to this iPhone and carry on where you left off.",
+      "Restore your days, vehicles and places to this iPhone and pick up where you left off.",
     approveLabel: "Restore my log",
   },
   accountChanged: {

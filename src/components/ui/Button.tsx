@@ -21,8 +21,12 @@ const buttonVariants = cva("flex-row items-center justify-center gap-2 py-2 acti
       medium: "min-h-11 rounded-control px-3",
       pill: "min-h-11 rounded-full px-4",
     },
-    isDisabled: { true: "opacity-40" },
+    isDisabled: { true: "" },
   },
+  compoundVariants: [
+    { isDisabled: true, variant: ["primary", "destructive"], className: "bg-raised" },
+    { isDisabled: true, variant: "secondary", className: "border-line" },
+  ],
 });
 
 type ButtonVariant = NonNullable<VariantProps<typeof buttonVariants>["variant"]>;
@@ -56,7 +60,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const colors = useThemeColors();
-  const tone = LABEL_TONES[variant];
+  const tone = isDisabled ? "tertiary" : LABEL_TONES[variant];
   const isLarge = size === "large";
   return (
     <Pressable

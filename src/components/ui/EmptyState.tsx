@@ -31,7 +31,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   return (
     <View
-      className={mergeClassNames("grow items-center justify-center gap-2 px-4 py-8", className)}
+      className={mergeClassNames("grow items-center justify-center gap-2 px-4 py-3", className)}
     >
       <View
         className={mergeClassNames(

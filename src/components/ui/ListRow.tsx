@@ -10,7 +10,7 @@ import { mergeClassNames } from "./mergeClassNames";
 import { Text, type Tone } from "./Text";
 
 const rowVariants = cva("min-h-[52px] flex-row items-center gap-3 py-2.5", {
-  variants: { variant: { card: "px-3", plain: "" }, isDisabled: { true: "opacity-40" } },
+  variants: { variant: { card: "px-3.5", plain: "" }, isDisabled: { true: "opacity-40" } },
 });
 
 export interface ListRowProps extends Omit<ViewProps, "children"> {

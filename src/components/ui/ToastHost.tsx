@@ -59,7 +59,10 @@ function Toast({ toast }: { toast: ToastOptions }) {
   }, [toast, isPersistent]);
 
   return (
-    <View className="min-h-[52px] flex-row items-center gap-2 rounded-card border border-line-strong bg-raised py-1 pl-3.5 pr-1">
+    <View
+      className="min-h-[52px] flex-row items-center gap-2 rounded-card border border-line-strong bg-selected py-1 pl-3.5 pr-1"
+      style={styles.toast}
+    >
       {tone === "success" && <Icon icon={CircleCheck} tone="accent" size={18} />}
       {tone === "error" && <Icon icon={CircleAlert} tone="error" size={18} />}
       <Text role="status" variant="label" className="flex-1 py-2 pr-2">
@@ -85,4 +88,6 @@ function Toast({ toast }: { toast: ToastOptions }) {
 
 const styles = StyleSheet.create({
   overlay: { pointerEvents: "box-none" },
+  // Without a shadow, a toast over the content looks like a secondary button.
+  toast: { boxShadow: "0 4px 20px rgba(0, 0, 0, 0.25)" },
 });

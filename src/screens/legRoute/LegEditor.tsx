@@ -54,7 +54,7 @@ export function LegEditor({ day, leg, startsManual }: LegEditorProps) {
           icon={Lock}
           title="This vehicle is read-only"
           message="Subscribe, or make it your default vehicle, to change this leg."
-          action={{ label: "See subscription", onPress: () => router.push("/subscription") }}
+          action={{ label: "See the subscription", onPress: () => router.push("/subscription") }}
         />
       )}
       <LegMap {...sectionProps} />

@@ -45,7 +45,7 @@ function RestoreProgress({ onSkip }: { onSkip: () => void }) {
           icon={CloudAlert}
           tone="warning"
           title={FAILURE_TEXTS[status.cause].title}
-          message="Your log is safe in iCloud. The restore will carry on from where it stopped."
+          message="Your log is safe in iCloud. The restore will resume where it stopped."
         />
       </Screen>
     );

@@ -12,7 +12,7 @@ const PANELS = [
   {
     title: "Chain your stops",
     message:
-      "Add each stop with one tap. Mileage Ledger links it to the last one and works out the miles. No GPS tracking.",
+      "Add each stop with one tap. Mileage Ledger links it to the last one and calculates the miles. No GPS tracking.",
     Illustration: ChainIllustration,
   },
   {

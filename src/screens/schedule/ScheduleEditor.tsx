@@ -73,7 +73,7 @@ export function ScheduleEditor() {
       {reportSchedule && <ScheduleStatus schedule={reportSchedule} />}
       <SwitchRow
         title="Send automatically"
-        subtitle="A summary and a CSV for all vehicles"
+        subtitle="Summary and CSV, all vehicles"
         isOn={settings.enabled}
         onChange={(enabled) => editSettings({ enabled })}
       />

@@ -34,7 +34,7 @@ export function BackupSection() {
           variant="plain"
           icon={Share}
           title="Export a backup file"
-          subtitle="Your whole log, to keep anywhere"
+          subtitle="Your whole log in one file"
           accessory={isExporting ? <Spinner label="Exporting" /> : null}
           isDisabled={isExporting}
           onPress={() => void exportBackup()}

@@ -16,7 +16,7 @@ interface DocumentScreenProps {
 
 export function DocumentScreen({ title, sections, children }: DocumentScreenProps) {
   return (
-    <Screen largeTitle={title} contentClassName="gap-5">
+    <Screen title={title} contentClassName="gap-5">
       {sections.map(({ heading, body }) => (
         <View key={heading} className="gap-1">
           <Text role="heading" variant="heading">

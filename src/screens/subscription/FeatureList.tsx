@@ -21,7 +21,7 @@ const FEATURE_ROWS: FeatureRow[] = [
   {
     icon: BellRing,
     title: "Arrival reminders",
-    detail: "One tap adds the stop when you get there",
+    detail: "Add the stop with one tap",
     features: ["reminders"],
   },
   {

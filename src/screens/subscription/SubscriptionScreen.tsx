@@ -67,6 +67,7 @@ export function SubscriptionScreen() {
           label="Restore purchases"
           variant="ghost"
           size="medium"
+          className="px-2"
           isLoading={isRestoring}
           onPress={restorePurchases}
         />
@@ -74,12 +75,14 @@ export function SubscriptionScreen() {
           label="Privacy"
           variant="ghost"
           size="medium"
+          className="px-2"
           onPress={() => router.push("/settings/privacy")}
         />
         <Button
           label="Terms"
           variant="ghost"
           size="medium"
+          className="px-2"
           onPress={() => router.push("/settings/terms")}
         />
       </View>

@@ -47,7 +47,7 @@ export function getHeadline(
     case "free":
       return {
         title: "Be ready at tax time",
-        message: "Logging days and on-screen reports are always free.",
+        message: "Logging and on-screen reports stay free. A subscription adds:",
       };
     case "trial":
       return {

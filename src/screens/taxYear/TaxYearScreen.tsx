@@ -95,7 +95,7 @@ function SummaryContent({ summary, combinedReport }: SummaryContentProps) {
         <StatCard
           label="Business use"
           value={businessFraction === null ? "–" : formatPercent(businessFraction)}
-          unit={businessFraction === null ? "needs odometer" : undefined}
+          unit={businessFraction === null ? "no odometer" : undefined}
           className="flex-1"
         />
       </View>

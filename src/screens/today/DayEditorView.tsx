@@ -99,9 +99,7 @@ const DayLayout = memo(function DayLayout({
           icon={Route}
           title={isReadOnly ? "No stops on this day" : "Add your first stop of the day."}
           message={
-            isReadOnly
-              ? undefined
-              : "Start with where you set out from. Each stop after it adds the miles you drove."
+            isReadOnly ? undefined : "Start where you set out. Each later stop adds your miles."
           }
         />
       )}
