@@ -6,7 +6,7 @@ import { getIrsRate } from "../domain/rates";
 import { useLedger, useToday } from "../store/ledgerHooks";
 import { Badge, RadioRow, TextField } from "./ui";
 
-export interface RateDraft {
+interface RateDraft {
   mode: "irs" | "custom";
   customRateText: string;
 }

@@ -11,7 +11,7 @@ beforeEach(async () => {
 
 const resolvePendingLegs = () => services.legResolver.resolvePendingLegs();
 
-async function activate() {
+async function activateApp() {
   fakes.appLifecycle.emitForeground();
   await resolvePendingLegs();
 }
@@ -34,7 +34,7 @@ async function addTextOffline(...addresses) {
     await services.stops.add({ ...day.key, location: createLocationFromText(address, "pending") });
 }
 
-async function reconnect() {
+async function reconnectNetwork() {
   fakes.network.setConnected(true);
   await resolvePendingLegs();
 }
@@ -76,24 +76,24 @@ test("a 422 fails the leg at once", async () => {
 test.each([429, 503])("a %i fails the leg on the third activation", async (httpStatus) => {
   api.setFailure("/routes", httpStatus);
   await day.addStops("A", "B");
-  await activate();
+  await activateApp();
   expect(day.getLeg(0).status).toBe("pending");
-  await activate();
+  await activateApp();
   expect(day.getLeg(0).status).toBe("failed");
 });
 
 test("reconnections within one activation count as one failure", async () => {
   api.setFailure("/routes", 429);
   await day.addStops("A", "B");
-  await reconnect();
-  await reconnect();
+  await reconnectNetwork();
+  await reconnectNetwork();
   expect(day.getLeg(0).route.failureCount).toBe(1);
 });
 
 test("activations without a connection count as no failure", async () => {
   fakes.network.setConnected(false);
   await day.addStops("A", "B");
-  for (let count = 0; count < 3; count += 1) await activate();
+  for (let count = 0; count < 3; count += 1) await activateApp();
   expect(day.getLeg(0)).toMatchObject({ status: "pending", route: null });
 });
 
@@ -117,7 +117,7 @@ test("a pending leg of a month that is not loaded resolves at the next launch", 
 
 test("an address pasted offline is matched on reconnection and waits for confirmation", async () => {
   await addTextOffline("100 main st", "742 prairie rd");
-  await reconnect();
+  await reconnectNetwork();
   expect(day.getLeg(0)).toMatchObject({
     status: "ready",
     to: { label: "742 Prairie Rd", addressStatus: "unconfirmed", pastedText: "742 prairie rd" },
@@ -126,21 +126,21 @@ test("an address pasted offline is matched on reconnection and waits for confirm
 
 test("an address without a match fails its leg", async () => {
   await addTextOffline("100 main st", "9 nowhere ln");
-  await reconnect();
+  await reconnectNetwork();
   expect(day.getLeg(0)).toMatchObject({ status: "failed", to: { addressStatus: "notFound" } });
 });
 
 test("miles typed offline stay when the addresses are matched", async () => {
   await addTextOffline("100 main st", "742 prairie rd");
   await day.setMiles(0, 3);
-  await reconnect();
+  await reconnectNetwork();
   expect(day.getLeg(0)).toMatchObject({ distanceTenths: 30, routeSource: "manual" });
 });
 
 test("a leg with typed miles can take a route once it has alternatives", async () => {
   await addTextOffline("100 main st", "742 prairie rd");
   await day.setMiles(0, 3);
-  await reconnect();
+  await reconnectNetwork();
   await services.legResolver.loadAlternatives(day.getLeg(0));
   await services.legs.edit(day.getLeg(0), { route: { routeIndex: 1 } });
   expect(day.getLeg(0)).toMatchObject({ distanceTenths: 75, routeSource: "chosen" });

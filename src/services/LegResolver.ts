@@ -145,7 +145,7 @@ export class LegResolver {
 
     const request = next
       .run()
-      .catch(() => this.defer(next.key, next.legs))
+      .catch(() => this.deferRequest(next.key, next.legs))
       .finally(() => this.runningRequests.delete(next.key));
     this.runningRequests.set(next.key, request);
     return request;
@@ -213,7 +213,7 @@ export class LegResolver {
     { status }: ApiResult<unknown>,
   ): Promise<void> {
     if (status === "offline") return this.store.setState({ isOnline: false });
-    this.defer(key, legs);
+    this.deferRequest(key, legs);
     for (const leg of legs) {
       if (this.countedKeys.has(getRequestKey(leg))) continue;
       this.countedKeys.add(getRequestKey(leg));
@@ -223,7 +223,7 @@ export class LegResolver {
     }
   }
 
-  private defer(key: string, legs: Leg[]): void {
+  private deferRequest(key: string, legs: Leg[]): void {
     this.deferredKeys.add(key);
     this.store.setState(({ deferredLegIds }) => ({
       deferredLegIds: new Set([...deferredLegIds, ...legs.map(({ id }) => id)]),

@@ -20,7 +20,7 @@ export function SetupForm({ onBack }: { onBack: () => void }) {
   const name = parseName(nameText);
   const rate = parseRateDraft(rateDraft);
 
-  function submit() {
+  function submitForm() {
     setIsSubmitted(true);
     if (!name.ok || !rate.ok) return haptics.playFeedback("error");
     void runSaveAction(async () => {
@@ -33,7 +33,7 @@ export function SetupForm({ onBack }: { onBack: () => void }) {
     <Screen
       largeTitle="Set up your log"
       onBack={onBack}
-      footer={<Button label="Start logging" onPress={submit} />}
+      footer={<Button label="Start logging" onPress={submitForm} />}
     >
       <Text tone="secondary" className="pb-3">
         You can change both of these later.

@@ -10,9 +10,7 @@ export interface PlaceDraft extends Pick<Place, "name" | "defaultNote" | "defaul
   homeOfficeAnswers: Record<number, boolean>;
 }
 
-export type PlaceErrors = Partial<
-  Record<"name" | "location" | "defaultNote" | "homeOffice", string>
->;
+type PlaceErrors = Partial<Record<"name" | "location" | "defaultNote" | "homeOffice", string>>;
 
 export function createPlaceDraft(place: Place | undefined): PlaceDraft {
   return {

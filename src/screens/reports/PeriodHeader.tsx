@@ -28,7 +28,7 @@ export function PeriodHeader({
   selection: PeriodSelection;
   report: Report | undefined;
 }) {
-  const { kind, hasPrevious, hasNext, step } = selection;
+  const { kind, hasPrevious, hasNext, stepPeriod } = selection;
 
   return (
     <>
@@ -43,7 +43,9 @@ export function PeriodHeader({
         label={formatHeadlineLabel(selection)}
         amountCents={report?.deductionCents}
         isEstimate={report?.isEstimate}
-        stepper={kind === "custom" ? undefined : { unit: kind, hasPrevious, hasNext, onStep: step }}
+        stepper={
+          kind === "custom" ? undefined : { unit: kind, hasPrevious, hasNext, onStep: stepPeriod }
+        }
       />
     </>
   );

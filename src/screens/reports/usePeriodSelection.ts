@@ -34,7 +34,7 @@ export function usePeriodSelection() {
       const startDate = period.startDate > earliestDate ? period.startDate : earliestDate;
       setSelection({ kind: newKind, period: { startDate, endDate: lastDate } });
     },
-    step(offset: number): void {
+    stepPeriod(offset: number): void {
       if (kind !== "custom") selectPeriodOf(kind, period.startDate, offset);
     },
     /** A start after the end moves the end with it, and the reverse. */

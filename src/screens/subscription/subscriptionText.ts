@@ -5,7 +5,7 @@ import type { Product } from "../../platform/billing";
 import type { SubscriptionState } from "../../services/subscription/SubscriptionService";
 import type { PaidFeature } from "../../store/useSubscriptionGate";
 
-export interface Headline {
+interface Headline {
   title: string;
   message: string;
 }

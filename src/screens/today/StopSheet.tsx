@@ -34,7 +34,7 @@ export function StopSheet({ stop, onClose, onDelete }: StopSheetProps) {
   const { streetLine, localityLine } = splitAddress(location.address);
   const name = draft.nameText === undefined ? undefined : parseName(draft.nameText);
 
-  function save() {
+  function saveStop() {
     if (name && !name.ok) return;
     void runSaveAction(async () => {
       if (draft.location) await stops.setLocation(stop, draft.location);
@@ -103,7 +103,7 @@ export function StopSheet({ stop, onClose, onDelete }: StopSheetProps) {
         onChangeText={(nameText) => setDraft({ ...draft, nameText })}
         error={name && !name.ok ? name.message : null}
       />
-      <Button label="Save" onPress={save} />
+      <Button label="Save" onPress={saveStop} />
       <Button
         variant="destructiveGhost"
         size="medium"

@@ -24,7 +24,7 @@ export class DayService {
   ) {}
 
   previewRepeat(source: Day, date: IsoDate): Promise<DayPreview> {
-    return this.preview({ date, vehicleId: source.vehicleId }, (month, context) =>
+    return this.previewEdit({ date, vehicleId: source.vehicleId }, (month, context) =>
       repeatDay(month, source, date, context),
     );
   }
@@ -43,7 +43,7 @@ export class DayService {
   }
 
   previewMove(source: Day, vehicleId: string): Promise<DayPreview> {
-    return this.preview({ date: source.date, vehicleId }, createMoveEdit(source, vehicleId));
+    return this.previewEdit({ date: source.date, vehicleId }, createMoveEdit(source, vehicleId));
   }
 
   async move(source: Day, vehicleId: string): Promise<void> {
@@ -60,7 +60,7 @@ export class DayService {
     }));
   }
 
-  private async preview(targetKey: DayKey, edit: MonthEdit): Promise<DayPreview> {
+  private async previewEdit(targetKey: DayKey, edit: MonthEdit): Promise<DayPreview> {
     const month = await this.ledger.getMonth(getMonthKey(targetKey.date));
     const { days } = previewChanges(month, edit(month, await this.ledger.getEditContext()));
     return {

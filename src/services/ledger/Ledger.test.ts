@@ -125,7 +125,7 @@ test("random edits keep legs = stops − 1, time order and totals = the sum of t
         const sumTenths = (tag) =>
           sumBy(result.legs, (leg) => (leg.tag === tag ? leg.distanceTenths : 0));
         expect(result.legs.map((leg) => [leg.from.id, leg.to.id])).toEqual(
-          result.stops.slice(1).map(({ id }, position) => [result.stops[position].id, id]),
+          result.stops.slice(1).map(({ id }, stopIndex) => [result.stops[stopIndex].id, id]),
         );
         expect(minutes).toEqual([...minutes].sort((a, b) => a - b));
         expect([result.businessTenths, result.personalTenths]).toEqual([

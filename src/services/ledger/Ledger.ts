@@ -167,14 +167,15 @@ export class Ledger {
     return this.writeLock.runExclusive(task);
   }
 
-  /** Writes and publishes the whole document. Call it only inside `runExclusive`. */
-  async commitProfile(document: StoredDocument<ProfileRecords>): Promise<void> {
+  private async commitProfile(document: StoredDocument<ProfileRecords>): Promise<void> {
     await this.repository.write(PROFILE_DOCUMENT, document);
     this.publishProfile(document.records);
   }
 
-  /** Writes and publishes the whole document. Call it only inside `runExclusive`. */
-  async commitMonth(month: MonthKey, document: StoredDocument<MonthRecords>): Promise<void> {
+  private async commitMonth(
+    month: MonthKey,
+    document: StoredDocument<MonthRecords>,
+  ): Promise<void> {
     const monthState = deriveMonthState(document.records, this.store.getState().months[month]);
     if (monthState.days.some(hasPendingRequests)) await this.repository.pendingMonths.add(month);
     await this.repository.write(getMonthDocument(month), document);

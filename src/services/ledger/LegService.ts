@@ -20,12 +20,12 @@ export class LegService {
   ) {}
 
   edit(leg: Leg, edit: LegEdit): Promise<void> {
-    return this.update(leg, (current, month) => editLeg(month, current, edit));
+    return this.updateLeg(leg, (current, month) => editLeg(month, current, edit));
   }
 
   retry(leg: Leg): Promise<void> {
     this.legResolver.allowRetry(leg);
-    return this.update(leg, resetLeg);
+    return this.updateLeg(leg, resetLeg);
   }
 
   /** The latest routed leg between the same two locations, within about a year before `leg`. */
@@ -41,7 +41,7 @@ export class LegService {
   async reuseRoute(leg: Leg, earlierLeg: Leg): Promise<void> {
     const route = requireFound(earlierLeg.route ?? undefined, `route of leg ${earlierLeg.id}`);
     const geometry = await this.loadGeometry(earlierLeg);
-    await this.update(leg, (current) => ({
+    await this.updateLeg(leg, (current) => ({
       ...reuseRoute(current, route),
       geometries: geometry && [geometry],
     }));
@@ -53,7 +53,7 @@ export class LegService {
     return geometries.find(({ id }) => id === leg.route?.geometryId);
   }
 
-  private async update(
+  private async updateLeg(
     leg: Leg,
     edit: (current: Leg, month: Month) => MonthChanges,
   ): Promise<void> {
