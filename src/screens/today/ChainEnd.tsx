@@ -1,6 +1,5 @@
 import { useContext, useRef, type ReactNode } from "react";
-import { View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { AccessibilityInfo, View } from "react-native";
 
 import { ScrollControllerContext } from "../../components/ui";
 import type { Stop } from "../../domain/records/month";
@@ -14,17 +13,16 @@ interface ChainEndProps {
 /** Scrolls `children`, which follow the last stop, into view whenever a stop is appended. */
 export function ChainEnd({ stops, scrollsOnMount, children }: ChainEndProps) {
   const { scrollIntoView } = useContext(ScrollControllerContext);
-  const isMotionReduced = useReducedMotion();
   const viewRef = useRef<View>(null);
   const previousStopsRef = useRef<Stop[]>(null);
   const lastStopId = stops.at(-1)?.id;
 
-  function handleLayout() {
+  async function handleLayout() {
     const previousStops = previousStopsRef.current;
     previousStopsRef.current = stops;
     const shouldScroll = previousStops?.every(({ id }) => id !== lastStopId) ?? scrollsOnMount;
     if (!lastStopId || !shouldScroll) return;
-    const animated = previousStops !== null && !isMotionReduced;
+    const animated = previousStops !== null && !(await AccessibilityInfo.isReduceMotionEnabled());
     // The scroll view has received its own layout event by the next frame.
     requestAnimationFrame(() => scrollIntoView(viewRef.current, { animated }));
   }
