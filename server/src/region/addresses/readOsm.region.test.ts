@@ -4,6 +4,7 @@ import path from "node:path";
 
 import { createTestGeocoder } from "../../../testing/createTestGeocoder";
 import { buildAddressIndex } from "./buildAddressIndex";
+import { readOsm } from "./readOsm";
 
 function formatTags(tags) {
   return Object.entries(tags)
@@ -85,4 +86,15 @@ test.each([
 
 test("leaves out footpaths", async () => {
   expect(await geocoder.findMatches("Garden Walk, Oakwood, OH")).toEqual([]);
+});
+
+test("reads an extract that has no boundary or town", async () => {
+  const osmFile = path.join(directory, "rural.osm");
+  const house = formatNode(1, 39.7, -84.1, { "addr:housenumber": "7", "addr:street": "Mill Road" });
+  writeFileSync(osmFile, `<osm version="0.6">${house}</osm>`);
+  const records = [];
+  for await (const source of readOsm(osmFile, directory)) {
+    for await (const record of source.records) records.push(record);
+  }
+  expect(records).toMatchObject([{ houseNumber: "7", street: "Mill Road" }]);
 });

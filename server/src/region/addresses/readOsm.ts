@@ -39,7 +39,10 @@ async function* exportFeatures(
   ]);
   const completion = Promise.all([once(child, "close"), text(child.stderr)]);
   try {
-    for await (const line of createInterface({ input: child.stdout })) yield JSON.parse(line);
+    for await (const line of createInterface({ input: child.stdout })) {
+      // An export without features is one empty line.
+      if (line) yield JSON.parse(line);
+    }
     const [[exitCode], errorOutput] = await completion;
     if (exitCode !== 0) throw new Error(`osmium export exited with ${exitCode}: ${errorOutput}`);
   } finally {
