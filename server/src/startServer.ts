@@ -20,6 +20,8 @@ const IDLE_CONNECTION_SWEEP_INTERVAL_MS = 100;
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const HEADERS_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 30_000;
+/** Beyond the backlog the kernel drops a connection, which retries for seconds and gets no 503. */
+const CONNECTION_BACKLOG = 4096;
 
 export interface RunningServer {
   port: number;
@@ -53,7 +55,8 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
     },
     createApp({ config, logger, geocoder, routeFinder, reportSender, countResponse }),
   );
-  await once(server.listen(config.PORT, config.HOST), "listening");
+  server.listen({ port: config.PORT, host: config.HOST, backlog: CONNECTION_BACKLOG });
+  await once(server, "listening");
   const flushTimer = setInterval(flush, TRAFFIC_LOG_INTERVAL_MS);
 
   return {

@@ -30,11 +30,11 @@ export interface RouteFinder {
   warmUp(threadCount: number): Promise<void>;
 }
 
-/** The fields that we read from a route in Valhalla's `osrm` format, in metres and seconds. */
-interface OsrmRoute {
-  distance: number;
-  duration: number;
-  geometry: string;
+/** The fields that we read from a route in Valhalla's response. */
+interface Trip {
+  /** Kilometres and seconds. */
+  summary: { length: number; time: number };
+  legs: [{ shape: string }];
 }
 
 export function createValhallaRequest({ from, to }: RoutesRequest): Query {
@@ -42,7 +42,6 @@ export function createValhallaRequest({ from, to }: RoutesRequest): Query {
     locations: [from, to].map(createValhallaLocation),
     costing: "auto",
     alternates: MAX_ROUTE_COUNT - 1,
-    format: "osrm",
     directions_type: "none",
   };
 }
@@ -61,9 +60,10 @@ function createOutsideMapError(field: keyof RoutesRequest): ApiError {
 export function createRouteFinder(graphDirectory: string): RouteFinder {
   const actor = new Actor(createValhallaConfig(graphDirectory));
 
-  async function requestRoutes(request: RoutesRequest): Promise<OsrmRoute[]> {
+  async function requestTrips(request: RoutesRequest): Promise<Trip[]> {
     try {
-      return (await actor.route(createValhallaRequest(request))).routes;
+      const response = await actor.route(createValhallaRequest(request));
+      return [response, ...(response.alternates ?? [])].map(({ trip }) => trip);
     } catch (error) {
       const { code = 0 } = error as { code?: number };
       throw UNROUTABLE_CODES.includes(code) ? await createUnroutableError(request) : error;
@@ -79,10 +79,10 @@ export function createRouteFinder(graphDirectory: string): RouteFinder {
     return new ApiError(422, "no_route", "No road connects from and to");
   }
 
-  async function traceRoute({ distance, duration, geometry }: OsrmRoute): Promise<TracedRoute> {
-    const points = decode(geometry, VALHALLA_POLYLINE_PRECISION);
+  async function traceRoute({ summary, legs }: Trip): Promise<TracedRoute> {
+    const points = decode(legs[0].shape, VALHALLA_POLYLINE_PRECISION);
     const edges = await traceEdges(actor, points);
-    return { distanceM: distance, durationS: duration, points, edges };
+    return { distanceM: summary.length * 1000, durationS: summary.time, points, edges };
   }
 
   return {
@@ -90,9 +90,9 @@ export function createRouteFinder(graphDirectory: string): RouteFinder {
       const polarField = POINT_FIELDS.find((field) => Math.abs(request[field].lat) > MAX_LATITUDE);
       if (polarField) throw createOutsideMapError(polarField);
 
-      const routes = await requestRoutes(request);
-      const distinctRoutes = [...new Map(routes.map((route) => [route.geometry, route])).values()];
-      return describeRoutes(await Promise.all(distinctRoutes.map(traceRoute)));
+      const trips = await requestTrips(request);
+      const distinctTrips = [...new Map(trips.map((trip) => [trip.legs[0].shape, trip])).values()];
+      return describeRoutes(await Promise.all(distinctTrips.map(traceRoute)));
     },
 
     async warmUp(threadCount) {
