@@ -6,6 +6,7 @@ import { toGeocodeMatch } from "./matching/rankMatches";
 import { searchIndex } from "./matching/searchIndex";
 import { groupPostalAreasByCity } from "./postalData";
 import { removeNoise } from "./query/removeNoise";
+import { repairSpacing } from "./query/repairSpacing";
 import { INDEX_FORMAT_VERSION, INDEX_SCHEMA } from "./statements";
 import { tokenize } from "./text/tokenize";
 
@@ -24,7 +25,7 @@ export function createGeocoder(pool: Pool): Geocoder {
   const postalAreasByCity = groupPostalAreasByCity();
 
   async function geocode({ query, proximity }: GeocodeRequest): Promise<GeocodeMatch[]> {
-    const tokens = tokenize(removeNoise(query)).slice(0, MAX_TOKEN_COUNT);
+    const tokens = tokenize(removeNoise(repairSpacing(query))).slice(0, MAX_TOKEN_COUNT);
     const matches = await searchIndex(index, tokens, {
       proximity,
       postalAreasByCity,

@@ -23,6 +23,7 @@ export async function locateBusinesses(
       .flatMap(({ locality }) => {
         const interpretation = {
           houseNumber: parseHouseNumber(houseNumber),
+          streetTokens: [],
           streetNames: street.names,
           crossStreetNames: [],
           locality,

@@ -3,7 +3,6 @@ import { listRespellings } from "../query/listRespellings";
 import { parseBusiness } from "../query/parseBusiness";
 import { parseQuery, type Interpretation } from "../query/parseQuery";
 import type { Token } from "../text/tokenize";
-import { COSTS } from "./costs";
 import { findCityCorrections, listExactLookups, listInexactLookups } from "./listLookups";
 import { locateBusinesses } from "./locateBusinesses";
 import { locateHouses, locateStreet } from "./locateHouses";
@@ -59,14 +58,7 @@ async function findInexactMatches(
     allowsUnfinishedCity: true,
     cityCorrections: await findCityCorrections(index, interpretations, exactContext),
   };
-  const respelled = listRespellings(tokens)
-    .flatMap(parseQuery)
-    .map((interpretation) => ({
-      ...interpretation,
-      isRespelled: true,
-      cost: interpretation.cost + COSTS.respelledWord,
-    }));
-  const allInterpretations = [...interpretations, ...respelled];
+  const allInterpretations = [...interpretations, ...listRespellings(tokens)];
   const lookups = [
     ...listExactLookups(allInterpretations, context),
     ...(await listInexactLookups(index, interpretations, context)),

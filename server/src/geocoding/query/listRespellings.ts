@@ -1,3 +1,4 @@
+import { COSTS } from "../matching/costs";
 import { isOneEditApart } from "../text/isOneEditApart";
 import { createToken, type Token } from "../text/tokenize";
 import {
@@ -8,6 +9,7 @@ import {
   NUMBER_WORDS,
   SUFFIXES,
 } from "../text/vocabulary";
+import { parseQuery, type Interpretation } from "./parseQuery";
 
 const MAX_RESPELLING_COUNT = 12;
 const STRUCTURAL_WORDS = [...FINAL_SUFFIXES, ...DIRECTIONALS.keys()];
@@ -19,8 +21,17 @@ const CORRECTABLE_WORDS = [
   ...[...SUFFIXES.keys()].filter((word) => !STRUCTURAL_WORDS.includes(word)),
 ];
 
+/** The second meaning of an abbreviation: "Pk" is "Park", and in some states "Pike". */
+const SECOND_MEANINGS = new Map([
+  ["pk", "pike"],
+  ["tr", "terrace"],
+  ["cr", "circle"],
+]);
+
 function listReplacements({ text, word }: Token, isLast: boolean): string[] {
   if (/\d/.test(word) || COMMON_SUFFIXES.has(word)) return [];
+  const secondMeaning = SECOND_MEANINGS.get(text);
+  if (secondMeaning) return [secondMeaning];
 
   const completions = isLast ? STRUCTURAL_WORDS.filter((whole) => whole.startsWith(text)) : [];
   const isKnown = CANONICAL_WORDS.get(text) === text || DIRECTIONALS.has(word);
@@ -35,13 +46,27 @@ function listReplacements({ text, word }: Token, isLast: boolean): string[] {
   );
 }
 
-/** Lists copies of `tokens` with one mistyped or unfinished suffix, directional or number repaired. */
-export function listRespellings(tokens: Token[]): Token[][] {
+/**
+ * Lists the readings of `tokens` with one mistyped or unfinished suffix, directional or number of
+ * the street repaired. No word after the street is repaired: the state "WA" is not the start of "Way".
+ */
+export function listRespellings(tokens: Token[]): Interpretation[] {
   return tokens
     .flatMap((token, index) =>
-      listReplacements(token, index === tokens.length - 1).map((text) =>
-        tokens.with(index, createToken(text, token.segment)),
+      listReplacements(token, index === tokens.length - 1).map((text) => ({
+        index,
+        replacement: createToken(text, token.segment),
+      })),
+    )
+    .slice(0, MAX_RESPELLING_COUNT)
+    .flatMap(({ index, replacement }) =>
+      parseQuery(tokens.with(index, replacement)).filter(({ streetTokens }) =>
+        streetTokens.includes(replacement),
       ),
     )
-    .slice(0, MAX_RESPELLING_COUNT);
+    .map((interpretation) => ({
+      ...interpretation,
+      isRespelled: true,
+      cost: interpretation.cost + COSTS.respelledWord,
+    }));
 }

@@ -2,6 +2,7 @@ import { findStateCode, getCityKey, STATE_NAMES } from "../postalData";
 import { isOneEditApart } from "../text/isOneEditApart";
 import type { Token } from "../text/tokenize";
 import { COMMON_SUFFIXES, DIRECTIONALS, SUFFIXES } from "../text/vocabulary";
+import { findTypedState } from "./findTypedState";
 
 /** One reading of the text after the street. */
 export interface Locality {
@@ -74,7 +75,7 @@ function listReadingsWithState(tokens: Token[], canBeUnfinished: boolean): CityA
     for (let end = start + 1; end <= lastEnd; end += 1) {
       const isLast = end === tokens.length;
       const text = joinText(tokens.slice(start, end));
-      const state = findStateCode(text);
+      const state = city.length > 0 ? findTypedState(text) : findStateCode(text);
       if (state && (isLast || city.length > 0)) readings.push({ city, states: [state] });
       if (!state && isLast && canBeUnfinished && city.length > 0) {
         const states = listStatesStartingWith(text);
@@ -89,7 +90,7 @@ function listReadingsWithoutState(tokens: Token[]): CityAndStates[] {
   const firstSegment = getSegment(tokens, tokens[0]);
   const rest = tokens.slice(firstSegment.length);
   // In "Buffalo, New York" and "Dayton, KY", the state must not be ignored or taken as the city.
-  if (rest.some((token) => findStateCode(joinText(getSegment(rest, token))))) return [];
+  if (rest.some((token) => findTypedState(joinText(getSegment(rest, token))))) return [];
   const cities = rest.length > 0 ? [firstSegment, getSegment(rest, rest.at(-1))] : [firstSegment];
   return cities.map((city) => ({ city, states: [] }));
 }

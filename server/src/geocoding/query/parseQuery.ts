@@ -9,6 +9,8 @@ import { parseLocality, type Locality } from "./parseLocality";
 /** One reading of a whole query. The data, not the parser, decides which reading is right. */
 export interface Interpretation {
   houseNumber: HouseNumber | null;
+  /** The part of the query that is read as the street, or as both streets. */
+  streetTokens: Token[];
   streetNames: StreetName[];
   /** The other street of an intersection, or empty. */
   crossStreetNames: StreetName[];
@@ -22,7 +24,10 @@ export interface Interpretation {
   cost: number;
 }
 
-type StreetReading = Pick<Interpretation, "streetNames" | "locality" | "endsInStreet">;
+type StreetReading = Pick<
+  Interpretation,
+  "streetTokens" | "streetNames" | "locality" | "endsInStreet"
+>;
 
 const MAX_STREET_TOKEN_COUNT = 8;
 const MAX_HOUSE_NUMBER_POSITION_COUNT = 4;
@@ -69,7 +74,7 @@ function listStreetReadings(tokens: Token[], start: number): StreetReading[] {
     const isComplete = streetNames.some(isCompleteName);
     const tail = next ? tokens.slice(end) : findLeadingLocality(tokens, start);
     for (const locality of parseLocality(tail, { segment, isComplete })) {
-      readings.push({ streetNames, locality, endsInStreet: !next });
+      readings.push({ streetTokens: span, streetNames, locality, endsInStreet: !next });
     }
   }
   return readings;
@@ -153,7 +158,10 @@ function listIntersections(tokens: Token[]): Interpretation[] {
     if (crossStreet.length === 0 || crossStreet.length > MAX_STREET_TOKEN_COUNT) return [];
     const crossStreetNames = listStreetNames(crossStreet);
     return listStreetReadings(tokens, index + 1).map((reading) =>
-      createNumberless(reading, crossStreetNames),
+      createNumberless(
+        { ...reading, streetTokens: [...crossStreet, ...reading.streetTokens] },
+        crossStreetNames,
+      ),
     );
   });
 }
@@ -183,10 +191,13 @@ function detachDirectionals(tokens: Token[]): Token[] {
 export function parseQuery(tokens: Token[]): Interpretation[] {
   const detached = detachDirectionals(tokens);
   return (detached.length > tokens.length ? [tokens, detached] : [tokens])
-    .flatMap((variant) => [
-      ...listAddresses(variant),
-      ...listIntersections(variant),
-      ...listStreets(variant),
-    ])
+    .flatMap((variant) => {
+      const addresses = listAddresses(variant);
+      // In "Broadway, 9 Elm St, Dayton", the address is not a remark about Broadway.
+      const streets = listStreets(variant).filter(
+        ({ locality }) => addresses.length === 0 || !locality.skipsWords,
+      );
+      return [...addresses, ...listIntersections(variant), ...streets];
+    })
     .slice(0, MAX_INTERPRETATION_COUNT);
 }

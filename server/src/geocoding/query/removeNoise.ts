@@ -14,6 +14,8 @@ const NOISE_PATTERNS = [
   /(?<!\S)\S+@\S+\.\S+|\b(?:https?:\/\/|www\.)\S+/g,
   /(?:\+?\b1[ .-]?)?(?:\(\d{3}\)|\b\d{3})[ .-]?\d{3}[ .-]\d{4}\b(?:\s*(?:x|ext\.?)\s*\d+)?|\+?\b1?\d{10}\b/g,
   /\b\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m)\b|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b\d{1,2}\/\d\d\b/g,
+  // The figures of a property listing.
+  /\$[\d,.]*\d|\b\d ?(?:bds?|beds?)\W+[\d.]+ ?(?:ba|baths?)\b|\b\d[\d,]* ?sq\.? ?ft\b/g,
   /\b(?:p\.? ?o\.?|post office) box\s*#?\s*\d+/g,
   // In "Dental Office 412 N Alder St" and "#412 N Alder St", the first number is the house number.
   new RegExp(
@@ -27,7 +29,7 @@ const NOISE_PATTERNS = [
     "g",
   ),
   new RegExp(
-    String.raw`\b(?:apartment|apt|suite|unit|bldg)[ .#]+(?!(?:${SHORT_SUFFIXES})\b)(?:\d+|[a-z]{2}|rear|front|upper|lower)\b`,
+    String.raw`\b(?:apartment|apt|suite|ste|unit|bldg)[ .#]+(?!(?:${SHORT_SUFFIXES})\b)(?:\d+|[a-z]{2}|rear|front|upper|lower)\b`,
     "g",
   ),
   /\b(?:\d+(?:st|nd|rd|th)|first|second|third|fourth|fifth|ground|top) (?:floor|flr|fl)\b(?! +\d{5})/g,
@@ -40,7 +42,7 @@ const NOISE_PATTERNS = [
   /^\W*(?:the )?(?:corner|intersection) of\b/g,
 ];
 
-/** Removes remarks in brackets, units, phone numbers, times, dates, links and the country from `query`. */
+/** Removes remarks in brackets, units, phone numbers, times, prices, links and the country from `query`. */
 export function removeNoise(query: string): string {
   const text = NOISE_PATTERNS.reduce(
     (remainder, pattern) => remainder.replace(pattern, ","),

@@ -1,4 +1,4 @@
-import { STATE_CODES } from "../postalData";
+import { STATE_CODES, STATE_NAMES } from "../postalData";
 import { joinWords, type Token } from "./tokenize";
 import { COMMON_SUFFIXES, DIRECTIONALS, SUFFIXES } from "./vocabulary";
 
@@ -30,7 +30,13 @@ function joinWithSpaces(tokens: Token[]): string {
   return tokens.map((token) => token.word).join(" ");
 }
 
-/** Reads "US-89", "State Route 77", "AZ 77", "County Road K" and the like. */
+/** True for "Vermont", "Illinois Route" and "New York State Route". */
+function isNetworkNamedAfterState(tokens: Token[]): boolean {
+  const nameEnd = tokens.findLastIndex(({ word }) => !HIGHWAY_WORDS.has(word)) + 1;
+  return STATE_NAMES.has(joinWords(tokens.slice(0, nameEnd)));
+}
+
+/** Reads "US-89", "State Route 77", "AZ 77", "Ohio 48", "County Road K" and the like. */
 export function readHighway(tokens: Token[]): Pick<StreetName, "base" | "type"> | null {
   const [first, ...middle] = tokens.slice(0, -1);
   const identifier = tokens.at(-1);
@@ -43,10 +49,10 @@ export function readHighway(tokens: Token[]): Pick<StreetName, "base" | "type"> 
   const networkText = joinWithSpaces([first, ...middle]);
   const network = HIGHWAY_NETWORKS.find(([pattern]) => pattern.test(networkText));
   if (network) return { base, type: network[1] };
+  const hasStateCode =
+    STATE_CODES.has(first.text) && middle.every((token) => HIGHWAY_WORDS.has(token.word));
   const isStateHighway =
-    isNumbered &&
-    STATE_CODES.has(first.text) &&
-    middle.every((token) => HIGHWAY_WORDS.has(token.word));
+    isNumbered && (hasStateCode || isNetworkNamedAfterState([first, ...middle]));
   return isStateHighway ? { base, type: "state" } : null;
 }
 
@@ -99,8 +105,9 @@ function divideName(tokens: Token[]): StreetName[] {
   const postdirectionals = isDirectional(last) && !isLettered ? [last.word, null] : [null];
   for (const postdirectional of postdirectionals) {
     const rest = postdirectional ? tokens.slice(0, -1) : tokens;
-    // In "North St" and "E St NW", the directional is the name.
-    const isNamedAfterDirection = rest.length === 2 && COMMON_SUFFIXES.has(rest[1]?.word ?? "");
+    // In "North St", "E St NW" and "North Carolina 54", the directional is part of the name.
+    const isNamedAfterDirection =
+      (rest.length === 2 && COMMON_SUFFIXES.has(rest[1]?.word ?? "")) || readHighway(rest) !== null;
     const first = rest[0];
     const predirectionals =
       isDirectional(first) && !isNamedAfterDirection ? [first.word, null] : [null];

@@ -7,7 +7,7 @@ const ORDINAL_RULES = new Intl.PluralRules("en-US", { type: "ordinal" });
 const ORDINAL_ENDINGS: Record<string, string> = { one: "st", two: "nd", few: "rd" };
 
 function capitalize(word: string): string {
-  if (UPPER_CASE_WORDS.test(word)) return word.toUpperCase();
+  if (UPPER_CASE_WORDS.test(word.replaceAll(".", ""))) return word.toUpperCase();
   return word.replace(/^(mc|o')?(.)/, (_match, prefix = "", letter: string) => {
     return prefix.charAt(0).toUpperCase() + prefix.slice(1) + letter.toUpperCase();
   });
