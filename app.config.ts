@@ -23,9 +23,6 @@ const appConfig: ExpoConfig = {
     entitlements: {
       "com.apple.developer.icloud-container-identifiers": [`iCloud.${bundleIdentifier}`],
       "com.apple.developer.icloud-services": ["CloudKit"],
-      // Xcode refuses to export an ad hoc build without it. eas.json sets it to Production.
-      "com.apple.developer.icloud-container-environment":
-        process.env.ICLOUD_CONTAINER_ENVIRONMENT ?? "Development",
     },
     infoPlist: {
       RCTAsyncStorageExcludeFromBackup: false,
@@ -65,6 +62,7 @@ const appConfig: ExpoConfig = {
         dark: { image: "./assets/splash-dark.png", backgroundColor: "#000000" },
       },
     ],
+    "./plugins/withICloudEnvironment",
     "./plugins/withMapTiles",
     "expo-background-task",
     "expo-notifications",
