@@ -43,6 +43,15 @@ test("prices 10,000 m at a custom rate of $0.70 as 6.2 mi and $4.34", async () =
   await expectTotals("6.2", "0.0", "$4.34");
 });
 
+test("keeps the typed name after going back a panel", async () => {
+  await renderApp();
+  await fillSetupForm();
+  await pressButton("Back");
+  await pressButton("Continue");
+
+  expect(await screen.findByLabelText("Vehicle name")).toHaveDisplayValue("Civic");
+});
+
 test("requires a vehicle name", async () => {
   await renderApp();
   await pressButton("Skip");

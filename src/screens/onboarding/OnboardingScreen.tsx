@@ -6,7 +6,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { Button, mergeClassNames, Screen, Text } from "../../components/ui";
 import { ExistingLogGate } from "./ExistingLogGate";
 import { ChainIllustration, ReportIllustration, RoutesIllustration } from "./Illustrations";
-import { SetupForm } from "./SetupForm";
+import { EMPTY_SETUP_DRAFT, SetupForm } from "./SetupForm";
 
 const PANELS = [
   {
@@ -39,11 +39,12 @@ export function OnboardingScreen() {
 
 function OnboardingSteps() {
   const [stepIndex, setStepIndex] = useState(0);
+  const [draft, setDraft] = useState(EMPTY_SETUP_DRAFT);
   const showNextStep = () => setStepIndex(stepIndex + 1);
   const showPreviousStep = () => setStepIndex(Math.max(stepIndex - 1, 0));
 
   const panel = PANELS[stepIndex];
-  if (!panel) return <SetupForm onBack={showPreviousStep} />;
+  if (!panel) return <SetupForm draft={draft} onChange={setDraft} onBack={showPreviousStep} />;
 
   const swipe = Gesture.Race(
     Gesture.Fling().direction(Directions.LEFT).runOnJS(true).onEnd(showNextStep),

@@ -1,7 +1,12 @@
 import Car from "lucide-react-native/icons/car";
 import { useState } from "react";
 
-import { createRateDraft, parseRateDraft, RateForm } from "../../components/RateForm";
+import {
+  createRateDraft,
+  parseRateDraft,
+  RateForm,
+  type RateDraft,
+} from "../../components/RateForm";
 import { Button, Screen, SectionHeader, Text, TextField } from "../../components/ui";
 import { useSaveAction } from "../../components/useSaveAction";
 import { parseName } from "../../domain/inputs";
@@ -9,16 +14,27 @@ import { useAdapters } from "../../platform/AdaptersContext";
 import { useServices } from "../../store/ServicesContext";
 import { ExistingLogSection } from "./ExistingLogSection";
 
-export function SetupForm({ onBack }: { onBack: () => void }) {
+export interface SetupDraft {
+  nameText: string;
+  rateDraft: RateDraft;
+}
+
+export const EMPTY_SETUP_DRAFT: SetupDraft = { nameText: "", rateDraft: createRateDraft(null) };
+
+interface SetupFormProps {
+  draft: SetupDraft;
+  onChange: (draft: SetupDraft) => void;
+  onBack: () => void;
+}
+
+export function SetupForm({ draft, onChange, onBack }: SetupFormProps) {
   const { vehicles } = useServices();
   const { haptics } = useAdapters();
   const runSaveAction = useSaveAction();
 
-  const [nameText, setNameText] = useState("");
-  const [rateDraft, setRateDraft] = useState(createRateDraft(null));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const name = parseName(nameText);
-  const rate = parseRateDraft(rateDraft);
+  const name = parseName(draft.nameText);
+  const rate = parseRateDraft(draft.rateDraft);
 
   function submitForm() {
     setIsSubmitted(true);
@@ -44,14 +60,14 @@ export function SetupForm({ onBack }: { onBack: () => void }) {
         icon={Car}
         autoCapitalize="words"
         returnKeyType="done"
-        value={nameText}
-        onChangeText={setNameText}
+        value={draft.nameText}
+        onChangeText={(nameText) => onChange({ ...draft, nameText })}
         error={isSubmitted && !name.ok ? name.message : null}
       />
       <SectionHeader title="Mileage rate" />
       <RateForm
-        draft={rateDraft}
-        onChange={setRateDraft}
+        draft={draft.rateDraft}
+        onChange={(rateDraft) => onChange({ ...draft, rateDraft })}
         error={isSubmitted && !rate.ok ? rate.message : null}
       />
       <ExistingLogSection />
