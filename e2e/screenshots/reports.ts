@@ -11,6 +11,31 @@ export const states: ScreenState[] = [
     prepare: (page) => page.getByRole("radio", { name }).click(),
   })),
   { ...REPORTS, name: "reports-empty", scenario: "empty" },
+  {
+    ...REPORTS,
+    name: "reports-loading",
+    async prepare(page) {
+      await page.evaluate(() => {
+        dev.adapters.storage.getItem = () => new Promise(() => {});
+      });
+      await page.getByRole("radio", { name: "Year" }).click();
+      await page.getByRole("progressbar").waitFor();
+    },
+  },
+  {
+    ...REPORTS,
+    name: "reports-ten-years",
+    scenario: "ten-years",
+    async prepare(page) {
+      await page.getByRole("radio", { name: "Custom" }).click();
+      await page.getByLabel("From", { exact: true }).fill("2018-01-01");
+      await page.getByText("Rounding each day").waitFor();
+      await page
+        .getByText(/^\$\d\d,/)
+        .first()
+        .waitFor();
+    },
+  },
   { ...REPORTS, name: "reports-january", now: JANUARY },
   {
     ...REPORTS,

@@ -93,5 +93,16 @@ export const states: ScreenState[] = [
       await page.getByText("Proposed").waitFor();
     },
   },
+  {
+    name: "today-save-failed",
+    scenario: "free",
+    async prepare(page) {
+      await page.evaluate(() => {
+        dev.adapters.storage.setItem = () => Promise.reject(new Error("no space left on device"));
+      });
+      await pressButton(page, "Home");
+      await page.getByRole("button", { name: "Dismiss" }).waitFor();
+    },
+  },
   { name: "today-link-not-found", scenario: "free", path: "/day?date=yesterday" },
 ];

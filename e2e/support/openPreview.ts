@@ -17,6 +17,9 @@ const ACTION_TIMEOUT_MS = 15_000;
 /** Includes writing the scenario, which is about 25 MB for `ten-years`. */
 const LAUNCH_TIMEOUT_MS = 90_000;
 
+const IS_LOADED_EXPRESSION = `window.dev && document.getElementById("root").innerText
+  && !document.querySelector("[role=progressbar]")`;
+
 export interface PreviewOptions {
   scenario?: ScenarioName;
   /** The route to open, such as "/days". */
@@ -82,7 +85,7 @@ export async function createPreview(browser: Browser, serverUrl: string): Promis
     url.searchParams.set("panel", "hidden");
     await page.goto(url.href, { timeout: BUNDLE_TIMEOUT_MS });
     await page
-      .waitForFunction("window.dev && document.getElementById('root').innerText", null, {
+      .waitForFunction(IS_LOADED_EXPRESSION, null, {
         timeout: LAUNCH_TIMEOUT_MS,
       })
       .catch(() => {

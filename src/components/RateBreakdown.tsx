@@ -55,7 +55,13 @@ export function RateBreakdown({ report, children }: RateBreakdownProps) {
   );
 }
 
-export function BreakdownLine({ label, amount }: { label: string; amount: string }) {
+interface BreakdownLineProps {
+  label: string;
+  amount: string;
+  isTotal?: boolean;
+}
+
+export function BreakdownLine({ label, amount, isTotal = false }: BreakdownLineProps) {
   return (
     <View
       accessible
@@ -63,10 +69,15 @@ export function BreakdownLine({ label, amount }: { label: string; amount: string
       aria-label={`${label} ${amount}`}
       className="flex-row items-center gap-3"
     >
-      <Text variant="caption" tone="secondary" isTabular className="flex-1">
+      <Text
+        variant={isTotal ? "label" : "caption"}
+        tone={isTotal ? "primary" : "secondary"}
+        isTabular
+        className="flex-1"
+      >
         {label}
       </Text>
-      <Text variant="label" isTabular className="font-normal">
+      <Text variant="label" isTabular className={isTotal ? undefined : "font-normal"}>
         {amount}
       </Text>
     </View>

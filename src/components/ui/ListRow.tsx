@@ -60,7 +60,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="headline" tone={titleTone} className="shrink">
             {title}
           </Text>

@@ -50,7 +50,7 @@ export function listScheduleCWarnings(summary: TaxYearSummary): TaxYearWarning[]
   if (report.isEstimate) {
     warnings.push({
       title: "The deduction is an estimate",
-      message: `It uses the latest IRS rate that was known, in place of the rate for ${year}.`,
+      message: `It uses the latest known IRS rate in place of the rate for ${year}.`,
     });
   }
   if (placedInServiceDate && firstBusinessDate && firstBusinessDate < placedInServiceDate) {

@@ -1,10 +1,9 @@
-import { router } from "expo-router";
-import Lock from "lucide-react-native/icons/lock";
 import { useEffect } from "react";
 
 import { DiscardGuard } from "../../components/DiscardGuard";
+import { ReadOnlyNotice } from "../../components/ReadOnlyNotice";
 import { TagToggle } from "../../components/TagToggle";
-import { Banner, Button, navigateBack, Screen, Text, TextField } from "../../components/ui";
+import { Button, navigateBack, Screen, Text, TextField } from "../../components/ui";
 import type { Day } from "../../domain/day";
 import type { Leg } from "../../domain/leg";
 import { isVehicleEditable } from "../../domain/profile";
@@ -49,14 +48,7 @@ export function LegEditor({ day, leg, startsManual }: LegEditorProps) {
         </>
       }
     >
-      {!isEditable && (
-        <Banner
-          icon={Lock}
-          title="This vehicle is read-only"
-          message="Subscribe, or make it your default vehicle, to change this leg."
-          action={{ label: "See the subscription", onPress: () => router.push("/subscription") }}
-        />
-      )}
+      {!isEditable && <ReadOnlyNotice />}
       <LegMap {...sectionProps} />
       <LegStatusNotice {...sectionProps} />
       <RouteList {...sectionProps} />

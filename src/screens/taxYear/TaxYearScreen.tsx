@@ -39,6 +39,7 @@ export function TaxYearScreen() {
 
   return (
     <Screen
+      largeTitle="Tax summary"
       headerCenter={
         <VehicleFilter
           vehicles={profile.vehicles}
@@ -108,7 +109,7 @@ function SummaryContent({ summary, combinedReport }: SummaryContentProps) {
         <BreakdownLine label="Mileage total" amount={formatDollars(report.deductionCents)} />
         <BreakdownLine label="Parking and tolls" amount={formatDollars(report.tollsCents)} />
         <Divider />
-        <BreakdownLine label="Line 9" amount={formatDollars(summary.expenseCents)} />
+        <BreakdownLine isTotal label="Line 9" amount={formatDollars(summary.expenseCents)} />
       </RateBreakdown>
       {combinedCents !== summary.expenseCents && (
         <Text variant="caption" tone="secondary">

@@ -34,7 +34,7 @@ export function ReorderSheet({ isOpen, stops, onClose }: ReorderSheetProps) {
       isOpen={isOpen}
       onClose={onClose}
       title="Reorder stops"
-      message="The times stay in order, and the miles are worked out again."
+      message="The times stay in order, and the miles are recalculated."
     >
       <View className="gap-2">
         {stops.map((stop, index) => (

@@ -82,7 +82,7 @@ export const StopRow = memo(function StopRow({
           className="min-h-12 flex-row items-center gap-3 bg-canvas py-1 active:bg-card"
         >
           <View className="flex-1">
-            <View className="flex-row flex-wrap items-center gap-x-2">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
               <Text variant="headline" className="shrink" numberOfLines={2}>
                 {stop.label}
               </Text>
