@@ -3,7 +3,7 @@ import type { Page } from "playwright-core";
 import type { ScreenState } from "../support/screenState";
 import { pressButton } from "../support/steps";
 
-const NAME = "Montgomery-Wellington Memorial Hospitals";
+const NAME = "Montgomery-Wellington Medical Building";
 const PURPOSE = "Walked the property with the inspectors ".repeat(3).replace(/ $/, ".");
 
 /** Gives every name and purpose its maximum length, and every leg of December 999 miles. */
@@ -12,7 +12,7 @@ async function maximizeValues(page: Page): Promise<void> {
     async ({ name, note }) => {
       const { ledger, places, vehicles } = dev.services;
       const { profile } = ledger.store.getState();
-      const getName = (index: number) => `${name.slice(0, -2)} ${index + 1}`;
+      const getName = (index: number) => `${name} ${index + 1}`;
       for (const [index, { id }] of profile.vehicles.entries()) {
         await vehicles.edit(id, { name: getName(index) });
       }
@@ -63,5 +63,5 @@ export const states: ScreenState[] = [
   createState("reports", "/reports"),
   createState("tax-year", "/tax-year"),
   createState("places", "/places"),
-  createState("place", "/place?placeId=place-office"),
+  createState("place", "/places", (page) => pressButton(page, /^Montgomery.* 2/)),
 ];

@@ -24,7 +24,7 @@ interface ArrivalTimeRowProps {
 export function ArrivalTimeRow({ minuteOfDay, isApproximate, onChange }: ArrivalTimeRowProps) {
   const { DateTimePicker } = useAdapters();
   return (
-    <View className="min-h-[54px] flex-row flex-wrap items-center justify-between gap-x-3 py-1">
+    <View className="min-h-[54px] flex-row flex-wrap content-center items-center justify-between gap-x-3 py-1">
       <Text>{isApproximate ? "Arrived about" : "Arrived"}</Text>
       <DateTimePicker
         mode="time"

@@ -72,7 +72,6 @@ export function BreakdownLine({ label, amount, isTotal = false }: BreakdownLineP
       <Text
         variant={isTotal ? "label" : "caption"}
         tone={isTotal ? "primary" : "secondary"}
-        isTabular
         className="flex-1"
       >
         {label}

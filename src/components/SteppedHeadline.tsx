@@ -4,11 +4,12 @@ import { useWindowDimensions, View } from "react-native";
 
 import { formatDollars } from "../domain/format";
 import type { PeriodUnit } from "../domain/periods";
+import { SCREEN_MARGIN } from "../theme/metrics";
 import { Badge, IconButton, Text } from "./ui";
 
 const DISPLAY_CHARACTER_WIDTH = 25;
-/** The screen's margins and the two buttons with their gaps. */
-const RESERVED_WIDTH = 136;
+/** The two buttons with their gaps. */
+const STEPPER_WIDTH = 104;
 
 interface SteppedHeadlineProps {
   label: string;
@@ -27,7 +28,8 @@ interface SteppedHeadlineProps {
 export function SteppedHeadline({ label, amountCents, isEstimate, stepper }: SteppedHeadlineProps) {
   const amount = amountCents === undefined ? "…" : formatDollars(amountCents);
   const { width } = useWindowDimensions();
-  const fitsDisplaySize = amount.length * DISPLAY_CHARACTER_WIDTH <= width - RESERVED_WIDTH;
+  const availableWidth = width - 2 * SCREEN_MARGIN - (stepper ? STEPPER_WIDTH : 0);
+  const fitsDisplaySize = amount.length * DISPLAY_CHARACTER_WIDTH <= availableWidth;
   return (
     <View className="flex-row items-center gap-2 py-1">
       {stepper && (
@@ -49,6 +51,7 @@ export function SteppedHeadline({ label, amountCents, isEstimate, stepper }: Ste
         </Text>
         <Text
           variant={fitsDisplaySize ? "display" : "title"}
+          tone={amountCents === undefined ? "tertiary" : "primary"}
           numberOfLines={1}
           adjustsFontSizeToFit
         >

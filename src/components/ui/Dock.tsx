@@ -1,11 +1,12 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import type { Action } from "./action";
 import { Icon } from "./Icon";
 import { Spinner } from "./LoadingState";
 import { Text } from "./Text";
+import { useIsCompactWidth } from "./useIsCompactWidth";
 
 const itemVariants = cva(
   "min-h-[46px] grow items-center justify-center rounded-control px-1 active:opacity-70",
@@ -17,9 +18,6 @@ const itemVariants = cva(
     },
   },
 );
-
-/** Below this width, divided by the font scale, icons sit above their labels. */
-const MIN_INLINE_WIDTH = 360;
 
 export interface DockAction extends Action {
   icon: LucideIcon;
@@ -51,8 +49,7 @@ function DockItem({
   isDisabled = false,
   isLoading = false,
 }: DockAction & { isPrimary?: boolean }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsCompactWidth();
   const tone = isPrimary ? "on-accent" : "secondary";
   return (
     <Pressable

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Card } from "./Card";
 import { mergeClassNames } from "./mergeClassNames";
 import { Text, type TextVariant, type Tone } from "./Text";
+import { useIsCompactWidth } from "./useIsCompactWidth";
 
 const dotVariants = cva("h-2 w-2 rounded-full", {
   variants: { tone: { accent: "bg-accent", personal: "bg-personal", warning: "bg-warning" } },
@@ -69,7 +70,14 @@ export function Figure({
 }: Pick<StatProps, "value" | "unit" | "tone" | "variant">) {
   return (
     <View className="flex-row items-baseline gap-1">
-      <Text variant={variant} tone={tone} numberOfLines={1} adjustsFontSizeToFit className="shrink">
+      <Text
+        variant={variant}
+        tone={tone}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="shrink"
+      >
         {value}
       </Text>
       {!!unit && (
@@ -81,10 +89,11 @@ export function Figure({
   );
 }
 
+/** Half the screen wide. At a compact width, smaller type fits five-digit miles. */
 export function StatCard({ className, ...props }: StatProps) {
   return (
     <Card className={className}>
-      <Stat {...props} />
+      <Stat variant={useIsCompactWidth() ? "heading" : "figure"} {...props} />
     </Card>
   );
 }

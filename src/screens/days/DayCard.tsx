@@ -55,29 +55,31 @@ export const DayCard = memo(function DayCard({
   );
 
   return (
-    <Card className="mt-2 flex-row gap-2" onPress={() => openDay(day)}>
-      <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <Card className="mt-2 gap-1" onPress={() => openDay(day)}>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="headline">{formatDate(day.date, "EEE, MMM d")}</Text>
           {listBadges(day).map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
         </View>
-        <Text variant="caption" tone="secondary" numberOfLines={2}>
-          {[endLabels.join(" → "), formatCount(day.stops.length, "stop"), vehicleName]
-            .filter(Boolean)
-            .join(" · ")}
-        </Text>
-        <View className="flex-row flex-wrap gap-x-2.5">
-          <Miles tone="accent" label={`${formatMiles(day.businessTenths)} business`} />
-          <Miles tone="personal" label={`${formatMiles(day.personalTenths)} personal`} />
-        </View>
-      </View>
-      <View className="items-end gap-1">
         <Text variant="headline" tone="accent" isTabular>
           {formatDollars(day.deductionCents)}
         </Text>
-        <RouteThumbnail routes={routes} width={52} height={36} />
+      </View>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-1">
+          <Text variant="caption" tone="secondary" numberOfLines={2}>
+            {[endLabels.join(" → "), formatCount(day.stops.length, "stop"), vehicleName]
+              .filter(Boolean)
+              .join(" · ")}
+          </Text>
+          <View className="flex-row flex-wrap gap-x-2.5">
+            <Miles tone="accent" label={`${formatMiles(day.businessTenths)} business`} />
+            <Miles tone="personal" label={`${formatMiles(day.personalTenths)} personal`} />
+          </View>
+        </View>
+        <RouteThumbnail routes={routes} width={48} height={36} />
       </View>
     </Card>
   );

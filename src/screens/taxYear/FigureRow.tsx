@@ -20,7 +20,7 @@ export function FigureRow({ lineNumber, label, detail, value, onPress }: FigureR
   return (
     <Pressable
       role={onPress ? "button" : "group"}
-      aria-label={[lineNumber && `Line ${lineNumber}`, label, detail, valueText]
+      aria-label={[lineNumber && `Line ${lineNumber}`, label, valueText, detail]
         .filter(Boolean)
         .join(", ")}
       onPress={onPress}

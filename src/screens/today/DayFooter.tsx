@@ -3,12 +3,16 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Lock from "lucide-react-native/icons/lock";
 import Plus from "lucide-react-native/icons/plus";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Dock, Stat, Text } from "../../components/ui";
 import type { DayKey } from "../../domain/day";
 import { formatDollars, formatMiles, formatRate } from "../../domain/format";
 import { useDay } from "../../store/ledgerHooks";
+
+/** Estimates for the row of totals: its mean digit width, and its margins, gaps and units. */
+const CHARACTER_WIDTH = 14;
+const RESERVED_WIDTH = 104;
 
 interface DayFooterProps {
   dayKey: DayKey;
@@ -44,26 +48,35 @@ function DayTotals({ dayKey }: { dayKey: DayKey }) {
   // A month that could not be read has unknown totals, not zero.
   const formatTotal = (format: (amount: number) => string, amount = 0) =>
     status === "ready" ? format(amount) : "–";
+  const business = formatTotal(formatMiles, day?.businessTenths);
+  const personal = formatTotal(formatMiles, day?.personalTenths);
+  const deduction = formatTotal(formatDollars, day?.deductionCents);
+  const { width } = useWindowDimensions();
+  const fitsFullSize =
+    (business + personal + deduction).length * CHARACTER_WIDTH <= width - RESERVED_WIDTH;
+  const milesVariant = fitsFullSize ? "figure" : "headline";
   return (
     <View className="px-1.5">
       <View className="flex-row justify-between gap-3">
         <Stat
           className="shrink"
           label="Business"
-          value={formatTotal(formatMiles, day?.businessTenths)}
+          value={business}
+          variant={milesVariant}
           unit="mi"
         />
         <Stat
           className="shrink"
           label="Personal"
-          value={formatTotal(formatMiles, day?.personalTenths)}
+          value={personal}
+          variant={milesVariant}
           unit="mi"
         />
         <Stat
           className="items-end gap-0"
           label="Deduction"
-          value={formatTotal(formatDollars, day?.deductionCents)}
-          variant="total"
+          value={deduction}
+          variant={fitsFullSize ? "total" : "heading"}
           tone="accent"
         />
       </View>
