@@ -16,7 +16,7 @@ export const states: ScreenState[] = [
     name: "reports-loading",
     async prepare(page) {
       await page.evaluate(() => {
-        dev.adapters.storage.getItem = () => new Promise(() => {});
+        dev.adapters.storage.getItem = () => new Promise<never>(() => {});
       });
       await page.getByRole("radio", { name: "Year" }).click();
       await page.getByRole("progressbar").waitFor();
