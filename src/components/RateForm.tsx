@@ -6,7 +6,7 @@ import { getIrsRate } from "../domain/rates";
 import { useLedger, useToday } from "../store/ledgerHooks";
 import { Badge, RadioRow, TextField } from "./ui";
 
-interface RateDraft {
+export interface RateDraft {
   mode: "irs" | "custom";
   customRateText: string;
 }
