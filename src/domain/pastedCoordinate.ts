@@ -7,6 +7,8 @@ const HEMISPHERE_LAST = new RegExp(
   String.raw`^${ANGLE}\s*([NSEW])?[\s,;]+${ANGLE}\s*([NSEW])?$`,
   "i",
 );
+/** "Lat: …, Long: …". In the other order, "Lat" stays and the text is not a coordinate. */
+const AXIS_LABELS = /^\s*lat(?:itude)?\b[ :=]*|\b(?:longitude|long?|lng)\b[ :=]*/gi;
 const GROUP_COUNT_PER_ANGLE = 6;
 
 interface Angle {
@@ -27,6 +29,7 @@ function readAngle(groups: (string | undefined)[]): Angle | null {
 /** Returns the coordinate that is the whole of `text`, or null. */
 export function parseCoordinate(text: string): Coordinate | null {
   const bareText = text
+    .replace(AXIS_LABELS, "")
     .trim()
     .replace(/^[([]\s*|\s*[)\]]$/g, "")
     .replace(/[−–]/g, "-");

@@ -34,11 +34,18 @@ function joinLines(text: string): string {
     .join(", ");
 }
 
+/** A shared pin is a title, such as "Dropped pin", with its coordinate on another line. */
+function findCoordinateLine(text: string): Coordinate | null {
+  const lines = text.split(LINE_BREAKS);
+  const hasStreetLine = lines.some((line) => !parseCoordinate(line) && STREET_LINE.test(line));
+  return hasStreetLine ? null : (lines.map(parseCoordinate).find(Boolean) ?? null);
+}
+
 function parsePlainText(text: string): PastedLocation {
   const query = joinLines(text);
   if (query === "") return { kind: "empty" };
   if (query.length > MAX_QUERY_LENGTH) return TOO_LONG;
-  const coordinate = parseCoordinate(query);
+  const coordinate = parseCoordinate(query) ?? findCoordinateLine(text);
   if (coordinate) return { kind: "coordinate", coordinate, label: null, address: null };
   if (!PO_BOX.test(query)) return { kind: "address", query };
 
