@@ -99,5 +99,9 @@ export const ADDRESS_FIXTURE: SourceRecord[] = [
   { ...createPoint("45402", "121|Linden Avenue"), lat: 39.751, lon: -84.1995 },
   createRoad("Main Street", [39.755, -84.19], [39.757, -84.19], [39.759, -84.19]),
   createRoad("East 5th Street", [39.757, -84.192], [39.757, -84.19], [39.757, -84.188]),
+  createRoad("Burger Barn", [39.75, -84.17], [39.751, -84.17]),
+  createRoad("OH 48", [39.75, -84.16], [39.751, -84.16]),
+  { ...createPoint("45402", "46|Ludlow Street", 0.02), businessName: "Burger Barn" },
+  { ...createPoint("45402", "48|Ludlow Street"), businessName: "The Office" },
   createRoad("Wayne Avenue", [39.755, -84.18], [39.759, -84.18]),
 ];

@@ -145,6 +145,8 @@ describe("regional address forms", () => {
     ["30 Park Ave, Oakwood, OH", "30 Park Ave, Oakwood, OH 45419"],
     ["30 Park Ave, Dayton, OH", "30 Park Ave, Dayton, OH 45419"],
     ["5 Canal St, Dayton, OH", "5 Canal St, Dayton, OH 45402"],
+    ["Burger Barn, Dayton, OH", "46 Ludlow St, Dayton, OH 45402"],
+    ["Acme Co\n20 Dodge St", "20 Dodge St, Omaha, NE 68102"],
     ["Acme Dental Co, Dayton, OH", "44 Ludlow St, Dayton, OH 45402"],
   ])("resolves %j", async (query, label) => {
     expect(await findBestMatch(query)).toMatchObject({ label, matchType: "address" });
@@ -153,6 +155,7 @@ describe("regional address forms", () => {
   test.each([
     "5th St & Main St, Dayton, OH",
     "corner of Fifth and Main Dayton",
+    "NE corner of Fifth and Main Dayton",
     "E 5th St at Mian St 45402",
   ])("resolves the intersection %j", async (query) => {
     expect(await geocoder.findMatches(query)).toEqual([
@@ -179,6 +182,11 @@ describe("what the data lacks", () => {
     ["another state, abbreviated", "412 N Alder St, Dayton, Tenn."],
     ["another state, mistyped", "412 N Alder St, Dayton, Kentuky"],
     ["an absent address after a name that is a street", "Wayne, 9 Nowhere Rd, Dayton, OH"],
+    ["another city on the line above", "Santa Fe NM\n412 N Alder St"],
+    ["another state's name on the line above", "Santa Fe, New Mexico\n412 N Alder St"],
+    ["another city in brackets", "412 N Alder St (Santa Fe, NM)"],
+    ["a plus code", "QR55+2V Dayton, Ohio"],
+    ["a driver's own name for a stop", "Office"],
     ["a ZIP code that contradicts the city", "500 Birch St, Cleveland, OH 45502"],
     ["a city in a state named like a city", "350 5th Ave, Buffalo, New York"],
     ["a neighboring town's street", "100 Main St, Oakwood, OH"],
@@ -212,6 +220,7 @@ describe("what the data lacks", () => {
     ["1214 Water St, Dayton, OH", "Water St, Dayton, OH 45402"],
     ["37-12 82nd St, Jackson Heights, NY", "82nd St, Jackson Heights, NY 11372"],
     ["N65W23760 Main St, Sussex, WI", "Main St, Sussex, WI 53089"],
+    ["10 Ohio 48, Dayton, OH", "OH 48, Dayton, OH 45402"],
     ["10 Wayne Ave, Dayton, OH", "Wayne Ave, Dayton, OH 45402"],
     ["Wayne Ave, Dayton, OH", "Wayne Ave, Dayton, OH 45402"],
   ])("falls back to the street for %j", async (query, label) => {

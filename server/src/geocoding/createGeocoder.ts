@@ -4,7 +4,6 @@ import type { GeocodeMatch, GeocodeRequest } from "../../../contract/api";
 import { AddressIndex } from "./AddressIndex";
 import { toGeocodeMatch } from "./matching/rankMatches";
 import { searchIndex } from "./matching/searchIndex";
-import { groupPostalAreasByCity } from "./postalData";
 import { removeNoise } from "./query/removeNoise";
 import { repairSpacing } from "./query/repairSpacing";
 import { INDEX_FORMAT_VERSION, INDEX_SCHEMA } from "./statements";
@@ -22,13 +21,11 @@ const UNDEFINED_TABLE = "42P01";
 
 export function createGeocoder(pool: Pool): Geocoder {
   const index = new AddressIndex(pool);
-  const postalAreasByCity = groupPostalAreasByCity();
 
   async function geocode({ query, proximity }: GeocodeRequest): Promise<GeocodeMatch[]> {
     const tokens = tokenize(removeNoise(repairSpacing(query))).slice(0, MAX_TOKEN_COUNT);
     const matches = await searchIndex(index, tokens, {
       proximity,
-      postalAreasByCity,
       cityCorrections: new Map(),
       allowsInexactName: false,
       allowsUnfinishedCity: false,

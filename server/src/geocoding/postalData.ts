@@ -60,12 +60,23 @@ export function getCityKey(city: string | Token[]): string {
   return CITY_NICKNAMES.get(key) ?? key;
 }
 
-/** Groups the ZIP codes by the key of their city. */
-export function groupPostalAreasByCity(): Map<string, PostalArea[]> {
+function groupPostalAreasByCity(): Map<string, PostalArea[]> {
   const areasByCity = new Map<string, PostalArea[]>();
   for (const area of POSTAL_AREAS.values()) {
     const key = getCityKey(area.city);
     areasByCity.set(key, [...(areasByCity.get(key) ?? []), area]);
   }
   return areasByCity;
+}
+
+const POSTAL_AREAS_BY_CITY = groupPostalAreasByCity();
+
+/** Lists the ZIP codes of the postal city `cityKey` in any of `states`, or anywhere if that is empty. */
+export function listCityPostalAreas(cityKey: string, states: string[]): PostalArea[] {
+  const areas = POSTAL_AREAS_BY_CITY.get(cityKey) ?? [];
+  return states.length === 0 ? areas : areas.filter(({ state }) => states.includes(state));
+}
+
+export function isPostalCity(cityKey: string, states: string[]): boolean {
+  return listCityPostalAreas(cityKey, states).length > 0;
 }

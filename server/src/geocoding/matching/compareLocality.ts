@@ -1,6 +1,6 @@
 import type { Street } from "../AddressIndex";
 import { getDistanceM } from "../geometry";
-import { getCityKey, POSTAL_AREAS, type PostalArea } from "../postalData";
+import { getCityKey, isPostalCity, listCityPostalAreas, POSTAL_AREAS } from "../postalData";
 import type { Locality } from "../query/parseLocality";
 import { COSTS } from "./costs";
 
@@ -11,7 +11,6 @@ export interface LocalityComparison {
 }
 
 export interface LocalityContext {
-  postalAreasByCity: Map<string, PostalArea[]>;
   /** A typed city key to the keys that it may be a typo or the start of. */
   cityCorrections: Map<string, string[]>;
   allowsUnfinishedCity: boolean;
@@ -36,8 +35,7 @@ function compareCity(
   const mayBeUnfinished =
     context.allowsUnfinishedCity && locality.endsInCity && locality.isCityDistinct;
   // "Miami" is a city of its own, not the start of "Miami Beach".
-  if (context.postalAreasByCity.get(cityKey)?.some(({ state }) => state === street.state))
-    return null;
+  if (isPostalCity(cityKey, [street.state])) return null;
   const inexact = street.cities.find(
     ({ key }) =>
       context.cityCorrections.get(cityKey)?.includes(key) ||
@@ -46,11 +44,11 @@ function compareCity(
   return inexact ? { city: inexact.name, cost: COSTS.inexactCity } : null;
 }
 
-function isDistantCity(cityKey: string, street: Street, context: LocalityContext): boolean {
-  const areas = context.postalAreasByCity
-    .get(cityKey)
-    ?.filter(({ state }) => state === street.state);
-  return !!areas?.length && areas.every((area) => getDistanceM(area, street) > MAX_CITY_DISTANCE_M);
+function isDistantCity(cityKey: string, street: Street): boolean {
+  const areas = listCityPostalAreas(cityKey, [street.state]);
+  return (
+    areas.length > 0 && areas.every((area) => getDistanceM(area, street) > MAX_CITY_DISTANCE_M)
+  );
 }
 
 /** The cost of a typed ZIP code that is not the street's, or null if it rules the street out. */
@@ -86,9 +84,7 @@ export function compareLocality(
   const match = cityKey ? compareCity(locality, street, context) : { city: primaryCity, cost: 0 };
   if (!match) {
     const isOutweighed =
-      postcode === street.postcode &&
-      locality.isCityDistinct &&
-      !isDistantCity(cityKey, street, context);
+      postcode === street.postcode && locality.isCityDistinct && !isDistantCity(cityKey, street);
     return isOutweighed ? { city: primaryCity, cost: COSTS.unknownCityWithPostcode } : null;
   }
   if (postcode === null || postcode === street.postcode) return match;

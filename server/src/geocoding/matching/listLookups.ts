@@ -1,5 +1,5 @@
 import type { AddressIndex, NameLookup } from "../AddressIndex";
-import { getCityKey, POSTAL_AREAS } from "../postalData";
+import { getCityKey, isPostalCity, POSTAL_AREAS } from "../postalData";
 import type { Locality } from "../query/parseLocality";
 import type { Interpretation } from "../query/parseQuery";
 import {
@@ -12,7 +12,6 @@ import {
 } from "../scopes";
 import { isOneEditApart } from "../text/isOneEditApart";
 import type { StreetName } from "../text/streetName";
-import type { LocalityContext } from "./compareLocality";
 import { MIN_INEXACT_LENGTH } from "./compareStreetNames";
 import type { MatchContext } from "./selectCandidates";
 
@@ -98,16 +97,13 @@ export async function listInexactLookups(
 export async function findCityCorrections(
   index: AddressIndex,
   interpretations: Interpretation[],
-  { postalAreasByCity }: LocalityContext,
 ): Promise<Map<string, string[]>> {
   const localities = interpretations
     .map(({ locality }) => locality)
-    .filter(({ cityKey, states, isCityDistinct }) => {
-      const exists = postalAreasByCity
-        .get(cityKey)
-        ?.some(({ state }) => states.length === 0 || states.includes(state));
-      return cityKey.length >= MIN_INEXACT_LENGTH && isCityDistinct && !exists;
-    });
+    .filter(
+      ({ cityKey, states, isCityDistinct }) =>
+        cityKey.length >= MIN_INEXACT_LENGTH && isCityDistinct && !isPostalCity(cityKey, states),
+    );
   const toLookups = (selected: Locality[]) =>
     removeDuplicates(
       selected.map(({ cityKey }) => ({ scope: CITY_NAMES_SCOPE, name: cityKey })),

@@ -56,7 +56,7 @@ async function findInexactMatches(
     ...exactContext,
     allowsInexactName: true,
     allowsUnfinishedCity: true,
-    cityCorrections: await findCityCorrections(index, interpretations, exactContext),
+    cityCorrections: await findCityCorrections(index, interpretations),
   };
   const allInterpretations = [...interpretations, ...listRespellings(tokens)];
   const lookups = [
@@ -66,8 +66,11 @@ async function findInexactMatches(
   return findMatches(index, allInterpretations, lookups, context);
 }
 
-/** False if the match rests on a name that may be a misspelling, in the query or in the data. */
-function isConclusive({ candidate: { name, street }, matchType }: ScoredMatch): boolean {
+/** False if the match rests on a name that may be a misspelling or that of a business. */
+function isConclusive({ candidate, matchType }: ScoredMatch): boolean {
+  const { interpretation, name, street } = candidate;
+  // A drive-through lane is often mapped under the name of its business.
+  if (matchType === "street" && !interpretation.houseNumber && !street.names[0]?.type) return false;
   const hasSurplusPart = name.directionals === "omittedInData" || name.type === "omittedInData";
   return !hasSurplusPart && (matchType !== "street" || street.hasGeometry);
 }

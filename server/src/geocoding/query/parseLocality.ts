@@ -1,6 +1,6 @@
 import { findStateCode, getCityKey, STATE_NAMES } from "../postalData";
 import { isOneEditApart } from "../text/isOneEditApart";
-import type { Token } from "../text/tokenize";
+import { joinText, type Token } from "../text/tokenize";
 import { COMMON_SUFFIXES, DIRECTIONALS, SUFFIXES } from "../text/vocabulary";
 import { findTypedState } from "./findTypedState";
 
@@ -48,10 +48,6 @@ function resemblesStreet(tokens: Token[]): boolean {
     if (SUFFIXES.has(word)) return COMMON_SUFFIXES.has(word);
     return [...COMMON_SUFFIXES].some((suffix) => isOneEditApart(word, suffix));
   });
-}
-
-function joinText(tokens: Token[]): string {
-  return tokens.map((token) => token.text).join("");
 }
 
 function getSegment(tokens: Token[], member: Token | undefined): Token[] {

@@ -1,8 +1,8 @@
 import { COSTS } from "../matching/costs";
-import { findStateCode } from "../postalData";
+import { findStateCode, getCityKey, isPostalCity } from "../postalData";
 import { getRangeEnds, parseHouseNumber, type HouseNumber } from "../text/houseNumber";
 import { listStreetNames, readHighway, type StreetName } from "../text/streetName";
-import { createToken, type Token } from "../text/tokenize";
+import { createToken, joinText, type Token } from "../text/tokenize";
 import { COMMON_SUFFIXES, DIRECTIONALS, FINAL_SUFFIXES, SUFFIXES } from "../text/vocabulary";
 import { parseLocality, type Locality } from "./parseLocality";
 
@@ -36,12 +36,18 @@ const MAX_INTERPRETATION_COUNT = 120;
 /** "Dayton, OH" on the line above the street. */
 function findLeadingLocality(tokens: Token[], streetStart: number): Token[] {
   const leading = tokens.filter((token) => token.segment < (tokens[streetStart]?.segment ?? 0));
-  const last = leading.at(-1)?.text ?? "";
-  const followsCity = leading.length > 1 && leading.at(-2)?.segment !== leading.at(-1)?.segment;
-  const followsState = findStateCode(leading.at(-2)?.text ?? "") !== null;
-  return (followsCity && findStateCode(last)) || (followsState && /^\d{5}$/.test(last))
-    ? leading
-    : [];
+  const hasPostcode = /^\d{5}$/.test(leading.at(-1)?.text ?? "");
+  const stateEnd = leading.length - (hasPostcode ? 1 : 0);
+  const isLocality = [1, 2].some((stateTokenCount) => {
+    const stateStart = stateEnd - stateTokenCount;
+    const state = findStateCode(joinText(leading.slice(Math.max(stateStart, 0), stateEnd)));
+    if (!state || hasPostcode) return state !== null;
+    const city = leading.slice(0, Math.max(stateStart, 0));
+    // Without a comma, "Acme Co" and "Smith MD" are told from "Santa Fe NM" by the postal data.
+    const isSeparated = city.length > 0 && city.at(-1)?.segment !== leading[stateStart]?.segment;
+    return isSeparated || isPostalCity(getCityKey(city), [state]);
+  });
+  return isLocality ? leading : [];
 }
 
 function isCompleteName({

@@ -1,3 +1,4 @@
+import { findStateCode, getCityKey, isPostalCity } from "../postalData";
 import { foldText } from "../text/tokenize";
 
 const UNIT_DESIGNATORS =
@@ -39,8 +40,17 @@ const NOISE_PATTERNS = [
   /\b(?:united states(?: of america)?|usa|u\.s\.a\.?|estados unidos)(?= *(?:$|[,\n•|]))|(?<=[, \n])u\.?s\.?\W*$/g,
   /(?<=\d.*) in (?=[a-z]{2})(?!(?:the|usa?|united)\b)/g,
   /(?<=,)[a-z .]+ (?:county|parish)(?= *,)/g,
-  /^\W*(?:the )?(?:corner|intersection) of\b/g,
+  /^\W*(?:the )?(?:[ns][ew] |(?:north|south) ?(?:east|west) )?(?:corner|intersection) of\b/g,
+  // A plus code and a rural route have digits, but no house number.
+  /\b[2-9cfghjmpqrvwx]{4,8}\+[2-9cfghjmpqrvwx]{2,3}\b|^(?:rr|hc|rural route) ?\d+\b/g,
 ];
+
+function isCityAndState(text: string): boolean {
+  const [, city = "", stateText = ""] =
+    /^(.+?),? +([a-z]{2}|(?<=, )[a-z ]+)(?: \d{5})?$/.exec(text) ?? [];
+  const state = findStateCode(stateText);
+  return state !== null && isPostalCity(getCityKey(city), [state]);
+}
 
 /** Removes remarks in brackets, units, phone numbers, times, prices, links and the country from `query`. */
 export function removeNoise(query: string): string {
@@ -52,7 +62,8 @@ export function removeNoise(query: string): string {
     .replace(/\b(\d{5})[- ]\d{4}\b(?! [a-z])|\b(\d{5})\d{4}\b|(?<=[a-z,] )(\d{5})-\d*$/g, "$1$2$3")
     .replace(/[([]([^)\]]*)[)\]]?/g, (_remark, content: string, offset: number, whole: string) =>
       // "Acme (412 N Alder St, Dayton)": the brackets hold the address, not a remark about it.
-      /\d \S+ [a-z]/.test(content) && !/\d [a-z]/.test(whole.slice(0, offset))
+      (/\d \S+ [a-z]/.test(content) && !/\d [a-z]/.test(whole.slice(0, offset))) ||
+      isCityAndState(content)
         ? `,${content},`
         : ",",
     );

@@ -89,3 +89,8 @@ export function joinWords(tokens: Token[]): string {
     .join(" ")
     .replace(/(?<!\d) | (?!\d)/g, "");
 }
+
+/** Joins the tokens as written, without spaces. */
+export function joinText(tokens: Token[]): string {
+  return tokens.map((token) => token.text).join("");
+}

@@ -35,6 +35,7 @@ export function formatStreetName(text: string): string {
   const words = formatted.split(" ");
   const [name] = listStreetNames(tokenize(formatted));
   if (!name) return "";
+  if (name.type === "state" && /^[a-z]{2}[ -]\d+$/i.test(formatted)) return formatted.toUpperCase();
 
   /** Removes the word at `index` and returns its abbreviation, if that word is `part`. */
   function takePart(
