@@ -1,9 +1,10 @@
 import { COSTS } from "../matching/costs";
 import { findStateCode, getCityKey, isPostalCity } from "../postalData";
-import { getRangeEnds, parseHouseNumber, type HouseNumber } from "../text/houseNumber";
+import { parseHouseNumber, type HouseNumber } from "../text/houseNumber";
 import { listStreetNames, readHighway, type StreetName } from "../text/streetName";
 import { createToken, joinText, type Token } from "../text/tokenize";
-import { COMMON_SUFFIXES, DIRECTIONALS, FINAL_SUFFIXES, SUFFIXES } from "../text/vocabulary";
+import { FINAL_SUFFIXES, NUMBER_WORDS, SUFFIXES } from "../text/vocabulary";
+import { findHouseNumbers, listHouseNumberReadings } from "./findHouseNumbers";
 import { parseLocality, type Locality } from "./parseLocality";
 
 /** One reading of a whole query. The data, not the parser, decides which reading is right. */
@@ -30,7 +31,6 @@ type StreetReading = Pick<
 >;
 
 const MAX_STREET_TOKEN_COUNT = 8;
-const MAX_HOUSE_NUMBER_POSITION_COUNT = 4;
 const MAX_INTERPRETATION_COUNT = 120;
 
 /** "Dayton, OH" on the line above the street. */
@@ -74,7 +74,10 @@ function listStreetReadings(tokens: Token[], start: number): StreetReading[] {
       listStreetNames([...span, next]).some(
         (name) => name.baseTokens.at(-1) === next && readHighway(name.baseTokens),
       );
-    if (endsInsideHighway) continue;
+    // The "Eleven" of "7-Eleven" is not 11th St.
+    const isCardinalWord =
+      span.length === 1 && NUMBER_WORDS.get(span[0]?.text ?? "")?.isOrdinal === false;
+    if (endsInsideHighway || isCardinalWord) continue;
 
     const streetNames = listStreetNames(span);
     const isComplete = streetNames.some(isCompleteName);
@@ -86,55 +89,8 @@ function listStreetReadings(tokens: Token[], start: number): StreetReading[] {
   return readings;
 }
 
-interface HouseNumberReading {
-  text: string;
-  tokenCount: number;
-  cost: number;
-}
-
-function listHouseNumberReadings(token: Token, next: Token): HouseNumberReading[] {
-  const text = /\d/.test(token.text) ? token.text : token.word;
-  if (/^\d\/\d$/.test(next.text)) return [{ text: `${text} ${next.text}`, tokenCount: 2, cost: 0 }];
-  const readings = [{ text, tokenCount: 1, cost: 0 }];
-  const cost = COSTS.unusualHouseNumber;
-  if (/^[a-z]$/.test(next.text) && !DIRECTIONALS.has(next.word)) {
-    readings.push({ text: text + next.text, tokenCount: 2, cost });
-  }
-  if (/^\d\d$/.test(next.text))
-    readings.push({ text: `${text}-${next.text}`, tokenCount: 2, cost });
-  return [...readings, ...getRangeEnds(text).map((end) => ({ text: end, tokenCount: 1, cost }))];
-}
-
-function canBeHouseNumber(tokens: Token[], index: number): boolean {
-  const token = tokens[index];
-  if (!token || !parseHouseNumber(/\d/.test(token.text) ? token.text : token.word)) return false;
-  // "421D" and "83R" are house numbers, although they look like unfinished ordinals.
-  if (token.isOrdinal && !/^\d+[a-z]$/.test(token.text)) return false;
-  const previous = tokens[index - 1];
-  const followsStreetWord =
-    previous?.segment === token.segment &&
-    (DIRECTIONALS.has(previous.word) || /^(highway|route|road|us|sr|cr|fm|i)$/.test(previous.word));
-  return !followsStreetWord;
-}
-
-/** True if the tokens before `index` in its segment already hold a house number and a street word. */
-function followsAddress(tokens: Token[], index: number): boolean {
-  const preceding = tokens
-    .slice(0, index)
-    .filter(({ segment }) => segment === tokens[index]?.segment);
-  const numberIndex = preceding.findIndex((token) => /^\d/.test(token.text) && !token.isOrdinal);
-  if (numberIndex < 0) return false;
-  const between = preceding.slice(numberIndex + 1);
-  // "100 5 Mile Rd" and "37 12 81st St" begin with the house number; "Studio 54 412 …" does not.
-  if (between.length === 0) return numberIndex === 0;
-  return between.some(({ word }) => DIRECTIONALS.has(word) || COMMON_SUFFIXES.has(word));
-}
-
 function listAddresses(tokens: Token[]): Interpretation[] {
-  const positions = [...tokens.keys()]
-    .filter((index) => canBeHouseNumber(tokens, index) && !followsAddress(tokens, index))
-    .slice(0, MAX_HOUSE_NUMBER_POSITION_COUNT);
-  return positions.flatMap((index, rank) => {
+  return findHouseNumbers(tokens).flatMap((index, rank) => {
     const [token, next] = tokens.slice(index);
     // Only a leading number may be cut off from its street by a comma: "412, North Alder Street".
     const isAlone = tokens[index - 1]?.segment !== token?.segment;
@@ -193,17 +149,36 @@ function detachDirectionals(tokens: Token[]): Token[] {
   });
 }
 
+/**
+ * True if `reading` is the name before an address. "7-Eleven, 9 Elm St" is not 7 11th St, and
+ * "Main Street, 9 Elm St" is not Main St, even if the data lacks Elm St.
+ */
+function precedesAddress(
+  reading: Interpretation,
+  address: Interpretation,
+  tokens: Token[],
+): boolean {
+  const getStreetEnd = ({ streetTokens }: Interpretation) =>
+    tokens.findIndex((token) => token === streetTokens.at(-1)) + 1;
+  const addressStart = getStreetEnd(address) - address.streetTokens.length - 1;
+  if (getStreetEnd(reading) > addressStart) return false;
+  return !reading.houseNumber || !reading.streetNames.some(isCompleteName);
+}
+
+function listInterpretations(tokens: Token[]): Interpretation[] {
+  const addresses = listAddresses(tokens);
+  const completeAddresses = addresses.filter(
+    ({ houseNumber, streetNames }) => !houseNumber?.suffix && streetNames.some(isCompleteName),
+  );
+  return [...addresses, ...listIntersections(tokens), ...listStreets(tokens)].filter(
+    (reading) => !completeAddresses.some((address) => precedesAddress(reading, address, tokens)),
+  );
+}
+
 /** Lists the plausible readings of `tokens` as an address, an intersection or a street. */
 export function parseQuery(tokens: Token[]): Interpretation[] {
   const detached = detachDirectionals(tokens);
   return (detached.length > tokens.length ? [tokens, detached] : [tokens])
-    .flatMap((variant) => {
-      const addresses = listAddresses(variant);
-      // In "Broadway, 9 Elm St, Dayton", the address is not a remark about Broadway.
-      const streets = listStreets(variant).filter(
-        ({ locality }) => addresses.length === 0 || !locality.skipsWords,
-      );
-      return [...addresses, ...listIntersections(variant), ...streets];
-    })
+    .flatMap(listInterpretations)
     .slice(0, MAX_INTERPRETATION_COUNT);
 }

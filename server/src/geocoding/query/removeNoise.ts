@@ -15,6 +15,8 @@ const NOISE_PATTERNS = [
   /(?<!\S)\S+@\S+\.\S+|\b(?:https?:\/\/|www\.)\S+/g,
   /(?:\+?\b1[ .-]?)?(?:\(\d{3}\)|\b\d{3})[ .-]?\d{3}[ .-]\d{4}\b(?:\s*(?:x|ext\.?)\s*\d+)?|\+?\b1?\d{10}\b/g,
   /\b\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m)\b|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b\d{1,2}\/\d\d\b/g,
+  // The number of an item in a list of stops.
+  /^\d\d?[.)] (?=\d+ )/g,
   // The figures of a property listing.
   /\$[\d,.]*\d|\b\d ?(?:bds?|beds?)\W+[\d.]+ ?(?:ba|baths?)\b|\b\d[\d,]* ?sq\.? ?ft\b/g,
   /\b(?:p\.? ?o\.?|post office) box\s*#?\s*\d+/g,
