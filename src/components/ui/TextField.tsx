@@ -74,11 +74,12 @@ export function TextField({
 
   const containerRef = useRef<View>(null);
   const { setFocusedField } = useContext(ScrollControllerContext);
+  // It depends on `error`, whose text makes the field taller.
   useEffect(() => {
     if (!isFocused) return;
     setFocusedField(containerRef.current);
     return () => setFocusedField(null);
-  }, [isFocused, setFocusedField]);
+  }, [isFocused, error, setFocusedField]);
 
   return (
     <View ref={containerRef} collapsable={false} className={mergeClassNames("gap-1.5", className)}>

@@ -1,14 +1,12 @@
 import { useMemo } from "react";
 
-import { Chip, ChipRow, TextField } from "../../components/ui";
-import { MAX_NOTE_LENGTH } from "../../domain/records/month";
+import { PurposeInput } from "../../components/PurposeInput";
+import { Chip, ChipRow } from "../../components/ui";
 import { listRecentPurposes } from "../../domain/suggestions";
 import { useRecentDays } from "../../store/ledgerHooks";
 import type { LegSectionProps } from "./legSectionProps";
 
 const MAX_SUGGESTION_COUNT = 6;
-/** What fits on the narrowest phone. */
-const CHARACTERS_PER_LINE = 24;
 
 export function PurposeField({ leg, form, isEditable }: LegSectionProps) {
   const recentDays = useRecentDays();
@@ -25,15 +23,10 @@ export function PurposeField({ leg, form, isEditable }: LegSectionProps) {
 
   return (
     <>
-      <TextField
+      <PurposeInput
         label="Purpose"
         isLabelHidden
         placeholder={leg.tag === "business" ? "Purpose of this drive" : "Note (optional)"}
-        characterLimit={MAX_NOTE_LENGTH}
-        multiline
-        numberOfLines={Math.floor(fieldProps.value.length / CHARACTERS_PER_LINE) + 1}
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
         editable={isEditable}
         {...fieldProps}
       />

@@ -5,6 +5,7 @@ import { Keyboard, View, type ScrollView } from "react-native";
 import { BulkEditSheet } from "../../components/BulkEditSheet";
 import { DiscardGuard } from "../../components/DiscardGuard";
 import { TagToggle } from "../../components/TagToggle";
+import { PurposeInput } from "../../components/PurposeInput";
 import {
   Button,
   ConfirmSheet,
@@ -16,7 +17,6 @@ import {
 } from "../../components/ui";
 import { useSaveAction } from "../../components/useSaveAction";
 import { findHome, type Place } from "../../domain/profile";
-import { MAX_NOTE_LENGTH } from "../../domain/records/month";
 import { MAX_NAME_LENGTH } from "../../domain/records/profile";
 import { useProfile } from "../../store/ledgerHooks";
 import { useServices } from "../../store/ServicesContext";
@@ -128,12 +128,10 @@ export function PlaceForm({ place }: { place: Place | undefined }) {
           </Text>
         )}
       </View>
-      <TextField
+      <PurposeInput
         label="Usual purpose"
         placeholder="Optional"
         hint="Filled in on each new leg that arrives here."
-        returnKeyType="done"
-        characterLimit={MAX_NOTE_LENGTH}
         value={draft.defaultNote}
         error={errors.defaultNote}
         onChangeText={(defaultNote) => updateDraft({ defaultNote })}

@@ -20,6 +20,7 @@ export function ReportSummary({ report }: { report: Report }) {
       {report.days.length === 0 && report.missingMonths.length === 0 && (
         <EmptyState
           icon={ChartColumn}
+          className="py-10"
           title="No driving in this period"
           message="Choose another period, or add a past day from Days."
         />

@@ -1,13 +1,13 @@
 import { useMemo, useState } from "react";
 
-import { Button, Chip, ChipRow, Sheet, showToast, TextField } from "../../components/ui";
+import { PurposeInput } from "../../components/PurposeInput";
+import { Button, Chip, ChipRow, Sheet, showToast } from "../../components/ui";
 import { useSaveAction } from "../../components/useSaveAction";
 import { getYear } from "../../domain/dates";
 import type { Day } from "../../domain/day";
 import { createPurposeEdit } from "../../domain/edits/bulkEdits";
 import { formatCount } from "../../domain/format";
 import { parseNote } from "../../domain/inputs";
-import { MAX_NOTE_LENGTH } from "../../domain/records/month";
 import type { PurposeGroup } from "../../domain/review";
 import { listRecentPurposes } from "../../domain/suggestions";
 import { useServices } from "../../store/ServicesContext";
@@ -54,12 +54,10 @@ export function PurposeSheet({ group: { destination, legs }, days, onClose }: Pu
       hasUnsavedInput={text !== ""}
       onClose={onClose}
     >
-      <TextField
+      <PurposeInput
         label="Purpose"
         isLabelHidden
         placeholder="Purpose"
-        characterLimit={MAX_NOTE_LENGTH}
-        returnKeyType="done"
         value={text}
         error={note.ok ? null : note.message}
         onChangeText={setText}
