@@ -1,6 +1,7 @@
 import type { Page } from "playwright-core";
 
 import type { ScreenState } from "../support/screenState";
+import { fillSheetField, scrollToNotice } from "../support/steps";
 import { WEEKLY_SCHEDULE } from "../../dev/testing/reportSchedule";
 
 const LONG_RECIPIENT =
@@ -33,7 +34,7 @@ async function rejectMail(page: Page) {
 
 async function openEmailSheet(page: Page) {
   await page.getByRole("button", { name: "Email now" }).click();
-  await page.getByLabel("Recipient 1").fill("pat@example.com");
+  await fillSheetField(page, "Recipient 1", "pat@example.com");
 }
 
 const SCHEDULE = { scenario: "subscriber", path: "/schedule" } as const;
@@ -107,7 +108,7 @@ export const states: ScreenState[] = [
     async prepare(page) {
       await rejectMail(page);
       await sendLastWeek(page);
-      await page.getByText("Your report hasn’t been sent").waitFor();
+      await scrollToNotice(page, "Your report hasn’t been sent");
     },
   },
   { name: "email-report", ...REPORTS, prepare: openEmailSheet },

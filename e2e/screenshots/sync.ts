@@ -4,6 +4,7 @@ import type { Page } from "playwright-core";
 
 import type { SyncStatus } from "../../src/services/sync/syncStatus";
 import type { ScreenState } from "../support/screenState";
+import { scrollToNotice } from "../support/steps";
 
 const SETTINGS = { scenario: "free", path: "/settings" } as const;
 
@@ -85,6 +86,7 @@ export const states: ScreenState[] = [
         dev.adapters.sync.setFailure({ code: "quotaExceeded" });
         return dev.services.sync.synchronize();
       });
+      if (path === "/") await scrollToNotice(page, "iCloud storage is full");
     },
   })),
   ...(["accountChanged", "logErased", "unseenLog"] as const).map((kind): ScreenState => ({

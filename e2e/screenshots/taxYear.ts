@@ -1,14 +1,15 @@
 import type { Page } from "playwright-core";
 
 import type { ScreenState } from "../support/screenState";
+import { fillSheetField, scrollToNotice } from "../support/steps";
 
 const TAX_YEAR = { scenario: "subscriber", path: "/tax-year" } as const;
 const JANUARY = "2027-01-12T16:30:00-06:00";
 
 async function enterReadings(page: Page, start: string, end: string): Promise<void> {
   await page.getByRole("button", { name: /^Start of 2026/ }).click();
-  await page.getByRole("textbox", { name: "Start of 2026" }).fill(start);
-  await page.getByRole("textbox", { name: "End of 2026" }).fill(end);
+  await fillSheetField(page, "Start of 2026", start);
+  await fillSheetField(page, "End of 2026", end);
   await page.getByRole("button", { name: "Save" }).click();
 }
 
@@ -33,8 +34,7 @@ export const states: ScreenState[] = [
     name: "tax-year-odometer-low",
     async prepare(page) {
       await enterReadings(page, "41,050", "42,000");
-      await page.getByText("The odometer shows fewer miles").waitFor();
-      await page.getByText("aren’t tax advice").scrollIntoViewIfNeeded();
+      await page.getByText("The odometer shows fewer miles").scrollIntoViewIfNeeded();
     },
   },
   {
@@ -54,6 +54,6 @@ export const states: ScreenState[] = [
     name: "tax-year-new-year-banner",
     scenario: "subscriber",
     now: JANUARY,
-    prepare: (page) => page.getByText("What does your odometer say?").waitFor(),
+    prepare: (page) => scrollToNotice(page, "What does your odometer say?"),
   },
 ];

@@ -59,6 +59,14 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: "today-stop-added",
+    scenario: "subscriber",
+    async prepare(page) {
+      await pressButton(page, "Harvest Bank");
+      await page.getByRole("button", { name: /^Sign shop to Harvest Bank, .* mi,/ }).waitFor();
+    },
+  },
+  {
     name: "today-undo",
     scenario: "subscriber",
     async prepare(page) {

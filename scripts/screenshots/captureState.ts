@@ -34,7 +34,7 @@ async function drawSystemBars(page: Page, width: PhoneWidth): Promise<void> {
       html::before, html::after { position: fixed; z-index: 99999; color: CanvasText }
       html::before { content: "9:41"; left: 12%; font: 600 ${bottom ? 16 : 12}px/${top}px Inter, system-ui }
       html::after { content: ""; inset: auto 33% 8px; height: ${bottom ? 5 : 0}px; border-radius: 3px; background: currentColor }
-      .__expo_fast_refresh { display: none }`,
+      .__expo_fast_refresh { display: none !important }`,
   });
 }
 

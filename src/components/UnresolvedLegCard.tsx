@@ -3,7 +3,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Button, Card, Icon, mergeClassNames, Spinner, Text } from "./ui";
+import { Button, Card, Icon, mergeClassNames, Spinner, Text, useIsCompactWidth } from "./ui";
 import { useSaveAction } from "./useSaveAction";
 import { formatMiles } from "../domain/format";
 import type { Leg } from "../domain/leg";
@@ -46,6 +46,7 @@ export function UnresolvedLegCard({ leg, isEditable }: LegCardProps) {
   const runSaveAction = useSaveAction();
   const state = useLegState(leg);
   const { title, message, tone, icon } = STATE_CONTENTS[state];
+  const readyHeightClassName = useIsCompactWidth() ? "min-h-[109px]" : "min-h-[77px]";
 
   return (
     <Card className="p-0">
@@ -56,7 +57,7 @@ export function UnresolvedLegCard({ leg, isEditable }: LegCardProps) {
         // While it loads, the card has the height that it will have when ready, so nothing moves.
         className={mergeClassNames(
           "flex-row items-center gap-2.5 p-3 active:opacity-60",
-          state === "loading" && "min-h-[77px]",
+          state === "loading" && readyHeightClassName,
         )}
       >
         {icon ? <Icon icon={icon} tone={tone} /> : <Spinner label={message} />}

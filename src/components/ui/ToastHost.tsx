@@ -15,6 +15,10 @@ import { hideToast, useToastStore, type ToastOptions } from "./toastStore";
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 10_000;
+const TONE_ICONS = {
+  success: { icon: CircleCheck, tone: "accent" },
+  error: { icon: CircleAlert, tone: "error" },
+} as const;
 
 /** Mounted once, by the root layout. */
 export function ToastHost() {
@@ -60,18 +64,22 @@ function Toast({ toast }: { toast: ToastOptions }) {
 
   return (
     <View
-      className="min-h-[52px] flex-row items-center gap-2 rounded-card border border-line-strong bg-selected py-1 pl-3.5 pr-1"
+      className="min-h-[52px] flex-row items-center rounded-card border border-line-strong bg-selected py-1 pl-1.5 pr-1"
       style={styles.toast}
     >
-      {tone === "success" && <Icon icon={CircleCheck} tone="accent" size={18} />}
-      {tone === "error" && <Icon icon={CircleAlert} tone="error" size={18} />}
-      <Text role="status" variant="label" className="flex-1 py-2 pr-2">
+      {(tone === "success" || tone === "error") && (
+        <View className="pl-2">
+          <Icon {...TONE_ICONS[tone]} size={18} />
+        </View>
+      )}
+      <Text role="status" variant="label" className="flex-1 p-2">
         {message}
       </Text>
       {action && (
         <Button
           variant="ghost"
           size="medium"
+          className={isPersistent ? "px-1" : undefined}
           label={action.label}
           onPress={() => {
             hideToast();

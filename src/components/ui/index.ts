@@ -26,3 +26,4 @@ export { Text, type Tone } from "./Text";
 export { TextField } from "./TextField";
 export { hideToast, showToast } from "./toastStore";
 export { ScrollControllerContext } from "./useScrollController";
+export { useIsCompactWidth } from "./useIsCompactWidth";

@@ -47,7 +47,7 @@ export function getHeadline(
     case "free":
       return {
         title: "Be ready at tax time",
-        message: "Logging and on-screen reports stay free. A subscription adds:",
+        message: "Logging and on-screen reports stay free. A\u00A0subscription\u00A0adds:",
       };
     case "trial":
       return {

@@ -1,9 +1,9 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { formatLegName, openLegRoute, type LegCardProps } from "../../components/legCard";
 import { TagToggle } from "../../components/TagToggle";
-import { Card, Figure, Icon, mergeClassNames, Text } from "../../components/ui";
+import { Card, Figure, Icon, mergeClassNames, Text, useIsCompactWidth } from "../../components/ui";
 import { useSaveAction } from "../../components/useSaveAction";
 import { formatDollars, formatMiles, ROUTE_SOURCE_LABELS } from "../../domain/format";
 import type { Leg } from "../../domain/leg";
@@ -11,9 +11,6 @@ import { getLocationKey } from "../../domain/location";
 import type { Tag } from "../../domain/records/month";
 import { useAdapters } from "../../platform/AdaptersContext";
 import { useServices } from "../../store/ServicesContext";
-
-/** Below this width, divided by the font scale, the toggle sits under the miles instead of beside them. */
-const MIN_INLINE_WIDTH = 345;
 
 function formatLegCaption(leg: Leg): string {
   const isStationary =
@@ -35,8 +32,7 @@ export function ReadyLegCard({ leg, isEditable }: LegCardProps) {
   const { legs } = useServices();
   const { haptics } = useAdapters();
   const runSaveAction = useSaveAction();
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const isInline = !useIsCompactWidth();
   const miles = formatMiles(leg.distanceTenths);
   const caption = formatLegCaption(leg);
 

@@ -64,7 +64,7 @@ export function VehiclesScreen() {
           title="Extra vehicles are read-only"
           message="Their days stay in your reports. You can log with the default vehicle, and change which one that is."
           action={{
-            label: "Subscribe again",
+            label: "Renew",
             onPress: () => runWhenSubscribed("vehicles", () => {}),
           }}
         />
