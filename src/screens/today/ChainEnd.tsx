@@ -6,12 +6,13 @@ import type { Stop } from "../../domain/records/month";
 
 interface ChainEndProps {
   stops: Stop[];
-  scrollsOnMount: boolean;
+  /** Called once the screen has been laid out. */
+  shouldScrollOnMount: () => boolean;
   children: ReactNode;
 }
 
 /** Scrolls `children`, which follow the last stop, into view whenever a stop is appended. */
-export function ChainEnd({ stops, scrollsOnMount, children }: ChainEndProps) {
+export function ChainEnd({ stops, shouldScrollOnMount, children }: ChainEndProps) {
   const { scrollIntoView } = useContext(ScrollControllerContext);
   const viewRef = useRef<View>(null);
   const previousStopsRef = useRef<Stop[]>(null);
@@ -20,11 +21,12 @@ export function ChainEnd({ stops, scrollsOnMount, children }: ChainEndProps) {
   async function handleLayout() {
     const previousStops = previousStopsRef.current;
     previousStopsRef.current = stops;
-    const shouldScroll = previousStops?.every(({ id }) => id !== lastStopId) ?? scrollsOnMount;
-    if (!lastStopId || !shouldScroll) return;
+    if (!lastStopId || previousStops?.some(({ id }) => id === lastStopId)) return;
     const animated = previousStops !== null && !(await AccessibilityInfo.isReduceMotionEnabled());
     // The scroll view has received its own layout event by the next frame.
-    requestAnimationFrame(() => scrollIntoView(viewRef.current, { animated }));
+    requestAnimationFrame(() => {
+      if (previousStops || shouldScrollOnMount()) scrollIntoView(viewRef.current, { animated });
+    });
   }
 
   // The key causes a layout event for each new last stop.

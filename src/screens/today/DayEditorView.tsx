@@ -1,6 +1,7 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Route from "lucide-react-native/icons/route";
-import { memo, useState, type ReactNode } from "react";
+import { memo, useRef, useState, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { AdBanner } from "../../components/AdBanner";
 import { ReadOnlyNotice } from "../../components/ReadOnlyNotice";
@@ -57,6 +58,7 @@ const DayLayout = memo(function DayLayout({
   const vehicle = vehicles.find(({ id }) => id === dayKey.vehicleId);
   const isReadOnly = !vehicle || !isVehicleEditable(vehicle, allowances);
   const isEditable = status === "ready" && !isReadOnly;
+  const hasNoticeRef = useRef(false);
   const [isReordering, setIsReordering] = useState(false);
 
   return (
@@ -87,9 +89,16 @@ const DayLayout = memo(function DayLayout({
       }
       footer={<DayFooter dayKey={dayKey} isHomeScreen={isHomeScreen} isReadOnly={isReadOnly} />}
     >
-      {notices}
-      {isReadOnly && <ReadOnlyNotice />}
-      <MergeNotice dayKey={dayKey} />
+      {/* The empty last child restores the gap that the margin removes, but only after a notice. */}
+      <View
+        className="-mb-2 gap-2"
+        onLayout={({ nativeEvent }) => (hasNoticeRef.current = nativeEvent.layout.height > 0)}
+      >
+        {notices}
+        {isReadOnly && <ReadOnlyNotice />}
+        <MergeNotice dayKey={dayKey} />
+        <View />
+      </View>
       {status === "loading" && <LoadingState />}
       {status !== "loading" && status !== "ready" && (
         <MonthProblemNotice problem={status} date={dayKey.date} />
@@ -105,7 +114,11 @@ const DayLayout = memo(function DayLayout({
       )}
       <StopChain key={dayKey.vehicleId} dayKey={dayKey} isEditable={isEditable} />
       {isEditable && (
-        <ChainEnd key={`end ${dayKey.vehicleId}`} stops={stops} scrollsOnMount={isHomeScreen}>
+        <ChainEnd
+          key={`end ${dayKey.vehicleId}`}
+          stops={stops}
+          shouldScrollOnMount={() => isHomeScreen && !hasNoticeRef.current}
+        >
           <NextStops key={stops.at(-1)?.id} dayKey={dayKey} dayStops={stops} />
         </ChainEnd>
       )}
