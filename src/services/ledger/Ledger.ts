@@ -87,10 +87,11 @@ export class Ledger {
     );
     const loadedMonths = this.store.getState().months;
     const newStates = reads
-      .filter(
-        ({ month, result }) =>
-          ![result.status, "ready"].includes(loadedMonths[month]?.status ?? ""),
-      )
+      .filter(({ month, result }) => {
+        // A month that is ready may hold a write that is newer than this read.
+        const loadedStatus = loadedMonths[month]?.status;
+        return loadedStatus !== "ready" && loadedStatus !== result.status;
+      })
       .map(({ month, result }): [MonthKey, MonthState] => [
         month,
         result.status === "ready" ? deriveMonthState(result.records, undefined) : result,
