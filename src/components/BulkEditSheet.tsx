@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { getYear } from "../domain/dates";
 import type { EditImpact } from "../domain/edits/bulkEdits";
-import { formatCount, formatDollarChange, formatMonth } from "../domain/format";
+import { formatCount, formatDollarChange, formatMonthList } from "../domain/format";
 import { sumBy } from "../domain/money";
 import { useToday } from "../store/ledgerHooks";
 import { useServices } from "../store/ServicesContext";
@@ -114,7 +114,7 @@ function OpenBulkEditSheet({ edit, title, message, preview, onClose }: BulkEditO
         <Banner
           tone="warning"
           title="Some days can’t be updated"
-          message={`Couldn’t open ${preview.missingMonths.map(formatMonth).join(", ")}.`}
+          message={`Couldn’t open ${formatMonthList(preview.missingMonths)}.`}
         />
       )}
     </ConfirmSheet>

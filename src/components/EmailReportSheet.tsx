@@ -3,7 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { formatCount, formatDollars, formatMiles, formatMonth } from "../domain/format";
+import { formatCount, formatDollars, formatMiles, formatMonthList } from "../domain/format";
 import type { Period } from "../domain/periods";
 import type { Report } from "../domain/report";
 import { getReportStatus, type DeliveryError } from "../domain/schedule/outbox";
@@ -119,7 +119,7 @@ function ReportWarning({
       <Banner
         tone="error"
         title="This report would be incomplete"
-        message={`${missingMonths.map(formatMonth).join(", ")} can’t be read. Choose another period, or see Settings.`}
+        message={`${formatMonthList(missingMonths)} can’t be read. Choose another period, or see Settings.`}
       />
     );
   }

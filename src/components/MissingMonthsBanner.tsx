@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import type { MonthKey } from "../domain/dates";
-import { formatMonth } from "../domain/format";
+import { formatMonthList } from "../domain/format";
 import { Banner } from "./ui";
 
 /** Renders nothing while `months` is empty. */
@@ -11,7 +11,7 @@ export function MissingMonthsBanner({ title, months }: { title: string; months: 
     <Banner
       tone="error"
       title={title}
-      message={`${months.map(formatMonth).join(", ")} can’t be read, so ${months.length === 1 ? "its" : "their"} miles are missing here. Nothing has been deleted.`}
+      message={`${formatMonthList(months)} can’t be read, so ${months.length === 1 ? "its" : "their"} miles are missing here. Nothing has been deleted.`}
       action={{ label: "Open Settings", onPress: () => router.push("/settings") }}
     />
   );

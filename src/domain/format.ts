@@ -56,6 +56,11 @@ export function formatMonth(month: MonthKey): string {
   return formatDate(`${month}-01`, "MMMM yyyy");
 }
 
+/** `March 2026, April 2026` */
+export function formatMonthList(months: MonthKey[]): string {
+  return months.map(formatMonth).join(", ");
+}
+
 /** `1 stop`, `1,200 stops` */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;

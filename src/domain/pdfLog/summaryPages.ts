@@ -9,6 +9,7 @@ import {
   formatDollars,
   formatMiles,
   formatMonth,
+  formatMonthList,
   formatRate,
 } from "../format";
 import { groupBy } from "../groupBy";
@@ -79,7 +80,7 @@ function listLogWarnings({ report }: TaxYearSummary): TaxYearWarning[] {
   return [
     missingMonths.length > 0 && {
       title: "This log is incomplete",
-      message: `${missingMonths.map(formatMonth).join(", ")} could not be read, so those miles are missing.`,
+      message: `${formatMonthList(missingMonths)} could not be read, so those miles are missing.`,
     },
     unresolvedLegCount > 0 && {
       title: `${formatCount(unresolvedLegCount, "leg has", "legs have")} no miles`,

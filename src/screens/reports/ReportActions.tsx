@@ -9,7 +9,7 @@ import { EmailReportSheet } from "../../components/EmailReportSheet";
 import { ConfirmSheet, Dock, showToast } from "../../components/ui";
 import { useSaveAction } from "../../components/useSaveAction";
 import { buildCsv } from "../../domain/csv";
-import { formatCount, formatMonth } from "../../domain/format";
+import { formatCount, formatMonthList } from "../../domain/format";
 import type { Period } from "../../domain/periods";
 import type { Report } from "../../domain/report";
 import { loadReport } from "../../services/ledger/loadReport";
@@ -20,7 +20,7 @@ import { useSubscriptionGate } from "../../store/useSubscriptionGate";
 function listExportWarnings({ missingMonths, unresolvedLegCount, isEstimate }: Report): string[] {
   return [
     missingMonths.length > 0 &&
-      `${missingMonths.map(formatMonth).join(", ")} can’t be read and will be missing from the file.`,
+      `${formatMonthList(missingMonths)} can’t be read and will be missing from the file.`,
     unresolvedLegCount > 0 &&
       `${formatCount(unresolvedLegCount, "leg has", "legs have")} no miles yet and will show $0.00.`,
     isEstimate && "Some days use last year’s IRS rate as an estimate.",
